@@ -1,0 +1,50 @@
+import { isSameCode } from './readScan';
+
+export const DEBOUNCE_MS = 1500;
+
+function isValidItf14(digits) {
+  const sum = Array.from(digits).reduce(
+    (total, digit, index) => total + Number(digit) * (index % 2 === 0 ? 3 : 1),
+    0,
+  );
+  return digits.length === 14 && sum % 10 === 0;
+}
+
+// Without a check digit, a partial view of the bars reads as another, shorter code.
+function needsSecondRead({ format, payload }) {
+  return format === 'code39' || (format === 'itf14' && !isValidItf14(payload));
+}
+
+// The camera reports a code on every frame. The gate lets one read through, then stays shut
+// until it is reopened.
+export function createReadGate() {
+  let isOpen = true;
+  let unconfirmed = null;
+  let accepted = null;
+  let acceptedAt = -Infinity;
+  let reopenedAt = -Infinity;
+
+  return {
+    accept(code, now) {
+      // The last code is often still in view when its result closes, so its wait starts then.
+      const waitingSince = isSameCode(code, accepted) ? reopenedAt : acceptedAt;
+      if (!isOpen || now - waitingSince < DEBOUNCE_MS) return false;
+
+      if (needsSecondRead(code) && !isSameCode(code, unconfirmed)) {
+        unconfirmed = code;
+        return false;
+      }
+
+      isOpen = false;
+      unconfirmed = null;
+      accepted = code;
+      acceptedAt = now;
+      return true;
+    },
+
+    reopen(now) {
+      isOpen = true;
+      reopenedAt = now;
+    },
+  };
+}
