@@ -1,0 +1,8 @@
+export class NewerDataError extends Error {}
+
+export class DocumentFullError extends Error {
+  constructor(key) {
+    super(`The ${key} document would grow past what Android can read back`);
+    this.key = key;
+  }
+}

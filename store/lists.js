@@ -1,0 +1,41 @@
+import { PARENT_FIELDS } from './records';
+
+// Lists are never mutated, so whatever is derived from one holds for as long as the list lives.
+export function oncePerList(derive) {
+  const results = new WeakMap();
+  return (records) => {
+    if (!results.has(records)) results.set(records, derive(records));
+    return results.get(records);
+  };
+}
+
+export const byId = oncePerList((records) => new Map(records.map((record) => [record.id, record])));
+
+// Like filter, but a list that loses nothing stays the same list, and so is not written again.
+export function keep(records, isWanted) {
+  const kept = records.filter(isWanted);
+  return kept.length === records.length ? records : kept;
+}
+
+export function addRecords(scrapbook, key, records) {
+  return { ...scrapbook, [key]: [...scrapbook[key], ...records] };
+}
+
+export function updateRecord(scrapbook, key, id, fields) {
+  const update = (record) => (record.id === id ? { ...record, ...fields } : record);
+  return { ...scrapbook, [key]: scrapbook[key].map(update) };
+}
+
+export function removeRecord(scrapbook, key, id) {
+  return { ...scrapbook, [key]: keep(scrapbook[key], (record) => record.id !== id) };
+}
+
+// Puts a record, new or not, at an index among those that share its parent.
+export function placeRecord(scrapbook, key, record, index) {
+  const parent = PARENT_FIELDS[key];
+  const records = scrapbook[key].filter((other) => other.id !== record.id);
+  const siblings = records.filter((other) => !parent || other[parent] === record[parent]);
+  const follower = siblings[index];
+  records.splice(follower ? records.indexOf(follower) : records.length, 0, record);
+  return { ...scrapbook, [key]: records };
+}

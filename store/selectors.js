@@ -1,0 +1,52 @@
+import { byId, oncePerList } from './lists';
+
+// Each selector returns the same object until its collection changes, so screens can subscribe.
+const NONE = [];
+
+function groupBy(field) {
+  return oncePerList((records) => {
+    const groups = new Map();
+    for (const record of records) {
+      if (!groups.has(record[field])) groups.set(record[field], []);
+      groups.get(record[field]).push(record);
+    }
+    return groups;
+  });
+}
+
+const byCategory = groupBy('categoryId');
+const byStory = groupBy('storyId');
+const pinnedByTitle = oncePerList((codes) =>
+  codes.filter((code) => code.pinned).sort((a, b) => a.title.localeCompare(b.title)),
+);
+
+export const wholeScrapbook = (scrapbook) => scrapbook;
+export const allCategories = ({ categories }) => categories;
+export const allCodes = ({ codes }) => codes;
+export const allStories = ({ stories }) => stories;
+
+export const findCategory = ({ categories }, id) => byId(categories).get(id);
+export const findCode = ({ codes }, id) => byId(codes).get(id);
+export const findStory = ({ stories }, id) => byId(stories).get(id);
+
+export const codesIn = ({ codes }, categoryId) => byCategory(codes).get(categoryId) ?? NONE;
+export const scenesIn = ({ scenes }, storyId) => byStory(scenes).get(storyId) ?? NONE;
+export const pinnedCodes = ({ codes }) => pinnedByTitle(codes);
+
+export function countScenesOf({ scenes }, codes) {
+  const wanted = byId(codes);
+  return scenes.filter((scene) => wanted.has(scene.codeId)).length;
+}
+
+export function resumeScene({ appState, scenes }, storyId) {
+  const places = (appState.resumeSceneIds ?? NONE).map((id) => byId(scenes).get(id));
+  return places.find((scene) => scene.storyId === storyId);
+}
+
+// People tend to file several codes in a row into the same category.
+export function likeliestCategory(scrapbook) {
+  const { categories, codes } = scrapbook;
+  if (codes.length === 0) return categories[0];
+  const newest = codes.reduce((a, b) => (a.createdAt > b.createdAt ? a : b));
+  return findCategory(scrapbook, newest.categoryId);
+}
