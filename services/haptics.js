@@ -1,0 +1,5 @@
+import * as Haptics from 'expo-haptics';
+
+export function vibrate() {
+  return Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+}
