@@ -1,0 +1,28 @@
+import { useCopy } from '../../hooks/useCopy';
+import { TEXT } from '../../locales/en';
+import { AppText } from '../basics/AppText';
+import { ButtonRow } from '../basics/ButtonRow';
+import { Sheet } from '../frame/Sheet';
+import { FormatBadge } from './FormatBadge';
+import { PayloadText } from './PayloadText';
+
+const LONG_DATE = { day: 'numeric', month: 'long', year: 'numeric' };
+
+export function CodeDetailsSheet({ code, onClose }) {
+  const copy = useCopy();
+  const date = new Date(code.createdAt).toLocaleDateString(undefined, LONG_DATE);
+  const buttons = [
+    { title: TEXT.actions.done, kind: 'second', onPress: onClose },
+    { title: TEXT.actions.copy, icon: 'copy-outline', onPress: () => copy(code) },
+  ];
+
+  return (
+    <Sheet title={code.title} onClose={onClose} footer={<ButtonRow buttons={buttons} />}>
+      <FormatBadge code={code} />
+      <PayloadText code={code} />
+      <AppText type="detail" color="quiet">
+        {TEXT.code.origin(TEXT.code.origins[code.source], date)}
+      </AppText>
+    </Sheet>
+  );
+}

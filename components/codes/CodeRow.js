@@ -1,0 +1,20 @@
+import { useRouter } from 'expo-router';
+import { memo } from 'react';
+import { formatLabel } from '../../codes/formats';
+import { CHEVRON, Row } from '../lists/Row';
+import { CodeThumbnail } from './CodeThumbnail';
+
+// Opens the Code Viewer, unless it is given something else to do.
+export const CodeRow = memo(function CodeRow({ code, ...props }) {
+  const router = useRouter();
+  return (
+    <Row
+      title={code.title}
+      detail={formatLabel(code)}
+      leading={<CodeThumbnail code={code} />}
+      trailing={CHEVRON}
+      onPress={() => router.navigate(`/code/${code.id}`)}
+      {...props}
+    />
+  );
+});

@@ -1,0 +1,47 @@
+import { useIsFocused } from 'expo-router';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { squeezeDrawing } from '../../codes/fitDrawing';
+import { PAPER } from '../../constants/colors';
+import { RADIUS } from '../../constants/sizes';
+import { PaletteContext } from '../../contexts/PaletteContext';
+import { useIsRowVisible } from '../../contexts/VisibleRowsContext';
+import { useDrawing } from '../../hooks/useDrawing';
+import { Card } from '../basics/Card';
+import { Icon } from '../basics/Icon';
+import { CodeImage } from './CodeImage';
+import { formatIcon } from './formatIcon';
+
+const SPACE_INSIDE = { width: 38, height: 38 };
+// Past either of these, a thumbnail is a grey smudge.
+const MAX_CHARACTERS = 160;
+const MAX_MODULES = 220;
+
+export const CodeThumbnail = memo(function CodeThumbnail({ code, rowId = code.id }) {
+  const isVisible = useIsRowVisible(rowId);
+  const isFocused = useIsFocused();
+  const isSparse = code.payload.length <= MAX_CHARACTERS;
+  const drawing = useDrawing(code, isSparse && isVisible && isFocused ? 'ahead' : 'never');
+
+  return (
+    <PaletteContext value={PAPER}>
+      <Card accessibilityIgnoresInvertColors style={styles.tile}>
+        {isSparse && drawing && drawing.width <= MAX_MODULES ? (
+          <CodeImage drawing={drawing} {...squeezeDrawing(drawing, SPACE_INSIDE)} />
+        ) : (
+          <Icon name={formatIcon(code)} color="quiet" />
+        )}
+      </Card>
+    </PaletteContext>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.badge,
+  },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/sizes';
+import { AppText } from '../basics/AppText';
+import { IconTile } from '../basics/IconTile';
+import { Row } from '../lists/Row';
+import { Sheet } from './Sheet';
+
+export function MenuSheet({ title, message, choices, onClose }) {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {message && <AppText color="quiet">{message}</AppText>}
+      <View style={styles.rows}>
+        {choices.map(({ icon, color, ...choice }) => (
+          <Row
+            key={choice.title}
+            label={choice.title}
+            leading={<IconTile icon={icon} color={color} />}
+            color={color}
+            {...choice}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { marginHorizontal: -SPACE.parts },
+});

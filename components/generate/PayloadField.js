@@ -1,0 +1,42 @@
+import { Platform, StyleSheet } from 'react-native';
+import { checkTyped, TYPED_LIMITS } from '../../codes/checkTyped';
+import { formatLabel } from '../../codes/formats';
+import { payloadLength } from '../../codes/payload';
+import { TYPE } from '../../constants/typography';
+import { TEXT } from '../../locales/en';
+import { TextField } from '../forms/TextField';
+
+// Everything that lets a keyboard rewrite what was typed. On iOS, only the ASCII keyboard leaves
+// quotes and dashes alone.
+const VERBATIM = {
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+  spellCheck: false,
+  smartInsertDelete: false,
+  keyboardType: Platform.OS === 'ios' ? 'ascii-capable' : 'default',
+};
+
+export function PayloadField({ code, onChange }) {
+  const { format, payload } = code;
+  const problem = checkTyped(code);
+
+  return (
+    <TextField
+      multiline
+      label={TEXT.generate.label}
+      placeholder={TEXT.generate.placeholders[format]}
+      value={payload}
+      onChangeText={onChange}
+      counter={TEXT.counter(payloadLength(payload), TYPED_LIMITS[format])}
+      error={problem && TEXT.generate.errors[problem.cause](problem, formatLabel(code))}
+      errorDetail={problem?.character && TEXT.generate.culprit(problem.character)}
+      style={styles.input}
+      {...VERBATIM}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: 72, fontFamily: TYPE.payload.fontFamily },
+});

@@ -1,0 +1,43 @@
+import { SectionList } from 'react-native';
+import { useVisibleRows, VisibleRowsContext } from '../../contexts/VisibleRowsContext';
+import { useListProps } from '../../hooks/useListProps';
+import { CardSlice } from './CardSlice';
+import { SectionHeading } from './SectionHeading';
+
+function renderItem({ item, index, section }) {
+  return (
+    <CardSlice index={index} count={section.data.length}>
+      {section.renderRow(item, index)}
+    </CardSlice>
+  );
+}
+
+function renderHeading({ section }) {
+  return section.title ? <SectionHeading title={section.title} button={section.button} /> : null;
+}
+
+function renderEmptyRow({ section }) {
+  const showsEmptyRow = section.emptyRow && section.data.length === 0;
+  return showsEmptyRow ? <CardSlice>{section.emptyRow}</CardSlice> : null;
+}
+
+// Cards of rows. A section has `data` and `renderRow`, and may have a `key`, a `title`, a `button`
+// beside the title and an `emptyRow`.
+export function GroupedList({ sections, header }) {
+  const visibleRows = useVisibleRows();
+  const listProps = useListProps(visibleRows);
+
+  return (
+    <VisibleRowsContext value={visibleRows}>
+      <SectionList
+        sections={sections}
+        renderItem={renderItem}
+        renderSectionHeader={renderHeading}
+        renderSectionFooter={renderEmptyRow}
+        stickySectionHeadersEnabled={false}
+        ListHeaderComponent={header}
+        {...listProps}
+      />
+    </VisibleRowsContext>
+  );
+}

@@ -1,0 +1,9 @@
+import { TEXT } from '../../locales/en';
+
+export function renameAction(name, onPress) {
+  return { icon: 'pencil-outline', label: TEXT.actions.renameNamed(name), onPress };
+}
+
+export function deleteAction(name, onPress) {
+  return { icon: 'trash-outline', color: 'danger', label: TEXT.actions.deleteNamed(name), onPress };
+}

@@ -1,0 +1,18 @@
+import { useChange } from '../../hooks/useChange';
+import { TEXT } from '../../locales/en';
+import { writeNote } from '../../store/changes/scenes';
+import { TextDialog } from '../forms/TextDialog';
+
+export function NoteDialog({ scene, onClose }) {
+  const save = useChange();
+  return (
+    <TextDialog
+      title={scene.code.title}
+      kind="note"
+      initial={scene.note}
+      placeholder={TEXT.scene.notePlaceholder}
+      onSave={(note) => save(writeNote, { id: scene.id, note })}
+      onClose={onClose}
+    />
+  );
+}

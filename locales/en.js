@@ -1,0 +1,242 @@
+const number = (value) => value.toLocaleString('en');
+const count = (value, noun) => `${number(value)} ${noun}${value === 1 ? '' : 's'}`;
+const codes = (value) => count(value, 'code');
+const scenes = (value) => count(value, 'scene');
+
+const INVISIBLE_CHARACTERS = { '\n': 'a line break', '\r': 'a line break', '\t': 'a tab' };
+const STORED_THINGS = { appState: 'stories' };
+
+export const TEXT = {
+  appName: 'Stubbook',
+  codes,
+  scenes,
+  counter: (value, limit) => `${number(value)} / ${number(limit)}`,
+
+  actions: {
+    back: 'Back',
+    cancel: 'Cancel',
+    close: 'Close',
+    copy: 'Copy',
+    create: 'Create',
+    delete: 'Delete',
+    dismiss: 'Dismiss',
+    done: 'Done',
+    edit: 'Edit',
+    rename: 'Rename',
+    retry: 'Retry',
+    save: 'Save',
+    scan: 'Scan',
+    undo: 'Undo',
+    deleteNamed: (name) => `Delete ${name}`,
+    renameNamed: (name) => `Rename ${name}`,
+    confirmDelete: (name) => `Delete “${name}”?`,
+  },
+
+  failures: {
+    crash: { title: 'Something went wrong', hint: 'Your saved codes are untouched.' },
+    unreadable: {
+      title: "Couldn't open your scrapbook",
+      hint: "The phone's storage couldn't be read. Nothing has been changed.",
+    },
+    newer: {
+      title: 'Update Stubbook to open this scrapbook',
+      hint: 'A newer version saved it. Nothing has been changed.',
+    },
+    write: "Couldn't save — try again",
+    full: (key) => `Storage for ${STORED_THINGS[key] ?? key} is full — delete some to make room`,
+    copy: "Couldn't copy — try again",
+  },
+
+  fields: {
+    name: { label: 'Name', missing: 'Enter a name.' },
+    title: { label: 'Title', missing: 'Enter a title.' },
+    note: { label: 'Note' },
+    tooLong: (excess, limit) => `${count(excess, 'character')} over the limit of ${limit}.`,
+  },
+
+  discard: {
+    title: 'Discard changes?',
+    message: "What you entered hasn't been saved.",
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep Editing',
+  },
+
+  lists: {
+    reorder: (name) => `Reorder ${name}`,
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+    moved: (name, place, total) => `${name} is now ${place} of ${total}`,
+  },
+
+  home: {
+    search: 'Search',
+    add: 'Add',
+    quickScanHint: 'Read a code and copy its text',
+    scanHint: 'Keep a ticket or card, from paper or a picture',
+    generateHint: 'Turn text into a QR code or barcode',
+    categoryHint: 'A place to file codes',
+    storyHint: 'Codes in order, with notes, for a trip',
+    empty: 'No codes yet — scan one to start.',
+    emptyHint: 'Tickets and cards stay on this phone, ready without a signal.',
+    pinned: 'Pinned',
+  },
+
+  search: {
+    label: 'Search codes',
+    clear: 'Clear search',
+    prompt: 'Find a code',
+    promptHint: 'Search by title, category or the text inside the code.',
+    none: 'No codes match',
+    noneHint: 'Check the spelling, or try fewer words.',
+    place: (category, format) => `${category} · ${format}`,
+  },
+
+  scan: {
+    saveTitle: 'Scan & Save',
+    quickTitle: 'Quick Scan',
+    saveHint: 'Point at a code to save it',
+    quickHint: 'Point at a code to copy its text',
+    torch: 'Torch',
+    picture: 'Scan from a picture',
+    denied: 'Camera access is off',
+    deniedHint: 'Stubbook needs the camera to read codes. What it sees never leaves this phone.',
+    openSettings: 'Open Settings',
+    failed: "The camera didn't start",
+    failedHint: 'Another app may be using it.',
+    result: 'Scan result',
+    save: 'Save…',
+    again: 'Scan Again',
+    copied: 'Copied',
+    unsavable: {
+      scanOnly: 'This format can be read but not saved',
+      tooLong: 'This text is over 2,000 characters, so it can be copied but not saved',
+    },
+    chooseCode: (value) => `${codes(value)} in this picture`,
+    noCode: 'No code found in that picture.',
+    noCodeOnIphone:
+      'No code found in that picture. On iPhone, pictures are read for QR codes only.',
+    pictureFailed: "This phone couldn't read that picture. Try another, or use the camera.",
+  },
+
+  generate: {
+    title: 'Type & Generate',
+    format: 'Format',
+    label: 'Text',
+    placeholders: { qr: 'A link, a note, anything', code128: 'A card or ticket number' },
+    waiting: 'Your code appears here',
+    tooThin: 'These bars will be too thin for many readers. A QR code would scan better.',
+    useQr: 'Use QR instead',
+    errors: {
+      foreignCharacter: () => 'Code 128 supports plain letters, digits and symbols.',
+      tooManyCharacters: ({ count: length, limit }, format) =>
+        `${format} holds up to ${number(limit)} characters. This text has ${number(length)}.`,
+      tooManyBytes: ({ count: bytes, limit }) =>
+        `This text takes ${number(bytes)} bytes and a QR code holds ${number(limit)}. ` +
+        'Accents, emoji and non-Latin letters take several each.',
+      brokenCharacter: () => "This text has a damaged or control character that can't be drawn.",
+    },
+    culprit: (character) =>
+      `Remove ${INVISIBLE_CHARACTERS[character] ?? `“${character}”`}, or choose QR.`,
+  },
+
+  save: {
+    title: 'Save Code',
+    category: 'Category',
+    chosenCategory: (name) => `Category: ${name}`,
+    newCategory: 'New category',
+    newCategoryChoice: 'New category…',
+    firstCategory: 'My codes',
+    duplicate: (title) => `Already saved as '${title}'`,
+  },
+
+  code: {
+    label: (title, format) => `${title}, ${format} code`,
+    preview: 'Preview',
+    drawing: 'Drawing the code',
+    cantRedraw: "Can't redraw",
+    keepOriginal:
+      "Stubbook can't draw this code exactly. Keep the original; only its text is saved.",
+    useOriginal: 'Show the original, or this text.',
+    tooLargeForScreen: 'This code is too long for this screen. Show the original, or this text.',
+    details: 'Details',
+    origins: { scanned: 'Scanned', generated: 'Generated' },
+    origin: (origin, date) => `${origin} on ${date}`,
+    pin: 'Pin to Home',
+    unpin: 'Unpin from Home',
+    pinned: 'Pinned to Home',
+    unpinned: 'Unpinned',
+    smaller: 'Show smaller',
+    larger: 'Show full size',
+    previous: 'Previous code',
+    next: 'Next code',
+    announce: (place, total, title) => `Code ${place} of ${total}: ${title}`,
+    options: (title) => `Options for ${title}`,
+    renameTitle: 'Rename Code',
+    move: 'Move to…',
+    moveTitle: 'Move to',
+    moved: (name) => `Moved to “${name}”`,
+    deleteMessage: (sceneCount) =>
+      sceneCount > 0
+        ? `This also removes ${scenes(sceneCount)} from your stories. It can't be undone.`
+        : "It isn't in any story. This can't be undone.",
+  },
+
+  categories: {
+    heading: 'Categories',
+    editTitle: 'Edit Categories',
+    newTitle: 'New Category',
+    renameTitle: 'Rename Category',
+    placeholder: 'Travel, Cards, Wi-Fi…',
+    createFirst: 'Create your first category',
+    none: 'No categories yet',
+    noneHint: 'A category keeps related codes together, to swipe through.',
+    empty: 'No codes in this category.',
+    exists: (name) => `You already have “${name}”.`,
+    sameCategory: 'Choose a different category.',
+    holds: (codeCount) => `It holds ${codes(codeCount)}.`,
+    moveCodes: (codeCount) => `Move ${codes(codeCount)} to another category`,
+    deleteCodes: (codeCount) => `Delete ${codes(codeCount)} too`,
+    scenesGo: (sceneCount) => `Also removes ${scenes(sceneCount)} from your stories`,
+    deleteMessage: (codeCount, sceneCount) =>
+      `${codes(codeCount)}${sceneCount > 0 ? ` and ${scenes(sceneCount)}` : ''} ` +
+      "will be deleted too. This can't be undone.",
+    emptyMessage: 'It holds no codes.',
+  },
+
+  stories: {
+    heading: 'Stories',
+    editTitle: 'Edit Stories',
+    editorTitle: 'Edit Story',
+    newTitle: 'New Story',
+    renameTitle: 'Rename Story',
+    placeholder: 'Weekend in Lisbon',
+    createFirst: 'Plan your first story',
+    none: 'No stories yet',
+    noneHint: 'A story lines up the codes for a trip, with a note on each.',
+    empty: 'Add scenes to this story.',
+    emptyHint: "A scene is a saved code with a note, in the order you'll need it.",
+    play: 'Play',
+    deleteMessage: 'Its scenes and notes go with it. Your codes stay in their categories.',
+  },
+
+  scene: {
+    heading: 'Scenes',
+    add: 'Add Scene',
+    addPicked: (value) => (value > 0 ? `Add ${scenes(value)}` : 'Pick codes in order'),
+    picked: (title, place) => `${title}, pick ${place}`,
+    inStory: (format) => `${format} · already in this story`,
+    noCodes: 'No saved codes yet',
+    noCodesHint: 'Each scene shows a saved code. Scan one, then add it here.',
+    addNote: 'Add a note',
+    notePlaceholder: 'Gate, seat, time, what to say…',
+    label: (place, title, note) => [`Scene ${place}: ${title}`, note].filter(Boolean).join('. '),
+    deleted: 'Scene deleted',
+    previous: 'Previous scene',
+    next: 'Next scene',
+    upNext: (title) => `Next: ${title}`,
+    last: 'Last scene',
+    progress: (place, total) => `Scene ${place} of ${total}. Show all scenes`,
+    announce: (place, total, title) => `Scene ${place} of ${total}: ${title}`,
+    resume: (place) => `Continue at scene ${place}`,
+  },
+};
