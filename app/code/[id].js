@@ -1,0 +1,1 @@
+export { CodeViewerScreen as default } from '../../screens/CodeViewerScreen';

@@ -1,0 +1,1 @@
+export { EditCategoriesScreen as default } from '../screens/EditCategoriesScreen';

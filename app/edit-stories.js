@@ -1,0 +1,1 @@
+export { EditStoriesScreen as default } from '../screens/EditStoriesScreen';

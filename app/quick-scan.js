@@ -1,0 +1,1 @@
+export { QuickScanScreen as default } from '../screens/ScanScreen';

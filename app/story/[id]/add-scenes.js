@@ -1,0 +1,1 @@
+export { AddScenesScreen as default } from '../../../screens/AddScenesScreen';

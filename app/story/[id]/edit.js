@@ -1,0 +1,1 @@
+export { StoryEditorScreen as default } from '../../../screens/StoryEditorScreen';

@@ -1,0 +1,1 @@
+export { StoryPlayerScreen as default } from '../../../screens/StoryPlayerScreen';

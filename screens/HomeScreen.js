@@ -1,0 +1,77 @@
+import { useRouter } from 'expo-router';
+import { CategoryNameDialog } from '../components/categories/CategoryNameDialog';
+import { CategoryRow } from '../components/categories/CategoryRow';
+import { Screen } from '../components/frame/Screen';
+import { AddMenu } from '../components/home/AddMenu';
+import { FirstCodeCard } from '../components/home/FirstCodeCard';
+import { HomeHeader } from '../components/home/HomeHeader';
+import { PinnedStrip } from '../components/home/PinnedStrip';
+import { QuickScanCard } from '../components/home/QuickScanCard';
+import { CreateRow } from '../components/lists/CreateRow';
+import { GroupedList } from '../components/lists/GroupedList';
+import { CHEVRON } from '../components/lists/Row';
+import { NewStoryDialog } from '../components/stories/NewStoryDialog';
+import { StoryRow } from '../components/stories/StoryRow';
+import { useScrapbook } from '../contexts/ScrapbookContext';
+import { useOverlay } from '../hooks/useOverlay';
+import { TEXT } from '../locales/en';
+import { allCategories, allStories } from '../store/selectors';
+
+export function HomeScreen() {
+  const router = useRouter();
+  const stories = useScrapbook(allStories);
+  const categories = useScrapbook(allCategories);
+  const hasCodes = useScrapbook(({ codes }) => codes.length > 0);
+  const [overlay, open] = useOverlay();
+
+  const goTo = (route) => () => router.navigate(route);
+  const onNewStory = () => open(NewStoryDialog);
+  const onNewCategory = () => open(CategoryNameDialog);
+  const editButton = (label, route) => ({ title: TEXT.actions.edit, label, onPress: goTo(route) });
+
+  const sections = [
+    {
+      key: 'stories',
+      title: TEXT.stories.heading,
+      button: editButton(TEXT.stories.editTitle, '/edit-stories'),
+      data: stories,
+      renderRow: (story) => (
+        <StoryRow story={story} trailing={CHEVRON} onPress={goTo(`/story/${story.id}`)} />
+      ),
+      emptyRow: <CreateRow title={TEXT.stories.createFirst} onPress={onNewStory} />,
+    },
+    {
+      key: 'categories',
+      title: TEXT.categories.heading,
+      button: editButton(TEXT.categories.editTitle, '/edit-categories'),
+      data: categories,
+      renderRow: (category) => (
+        <CategoryRow
+          category={category}
+          trailing={CHEVRON}
+          onPress={goTo(`/category/${category.id}`)}
+        />
+      ),
+      emptyRow: <CreateRow title={TEXT.categories.createFirst} onPress={onNewCategory} />,
+    },
+  ];
+
+  const header = (
+    <HomeHeader
+      onSearch={goTo('/search')}
+      onAdd={() => open(AddMenu, { onNewCategory, onNewStory })}
+    />
+  );
+  const shortcuts = (
+    <>
+      <QuickScanCard onPress={goTo('/quick-scan')} />
+      {hasCodes ? <PinnedStrip /> : <FirstCodeCard />}
+    </>
+  );
+
+  return (
+    <Screen header={header} overlay={overlay}>
+      <GroupedList header={shortcuts} sections={sections} />
+    </Screen>
+  );
+}
