@@ -1,0 +1,51 @@
+import { randomUUID } from 'expo-crypto';
+import { copyText } from '../../services/clipboard';
+import { storage } from '../../services/storage';
+import { CameraStandIn, useCameraPermissions } from './CameraStandIn';
+import { PagerStandIn } from './PagerStandIn';
+import { pictures } from './pictures';
+import { usePreview } from './previewState';
+
+const { getState, setState } = usePreview;
+
+function confirm(question) {
+  return new Promise((resolve) => {
+    function answer(isConfirmed) {
+      setState({ alert: null });
+      resolve(isConfirmed);
+    }
+    setState({ alert: { ...question, answer } });
+  });
+}
+
+function onEscapeKey(handle) {
+  const listener = ({ key }) => key === 'Escape' && handle();
+  window.addEventListener('keyup', listener);
+  return () => window.removeEventListener('keyup', listener);
+}
+
+// Storage, the clipboard and ids work in a browser as they are.
+export const standIns = {
+  brightness: {
+    raise: async () => setState({ isBright: true }),
+    restore: async () => setState({ isBright: false }),
+  },
+  camera: {
+    CameraView: CameraStandIn,
+    useCameraPermissions,
+    hasTorch: async () => getState().camera !== 'torchless',
+  },
+  confirm,
+  copyText,
+  keepAwake: {
+    hold: async () => setState({ isAwake: true }),
+    release: async () => setState({ isAwake: false }),
+  },
+  newId: randomUUID,
+  onBackButton: onEscapeKey,
+  openSettings: async () => setState({ isPanelOpen: true }),
+  Pager: PagerStandIn,
+  pictures,
+  storage,
+  vibrate: async () => setState(({ vibrations }) => ({ vibrations: vibrations + 1 })),
+};
