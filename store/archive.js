@@ -20,21 +20,16 @@ function refuseOvergrowth({ key, text, previous }) {
 export async function openArchive(storage) {
   const { documents, unreadable, absent } = await readDocuments(storage);
   let stored = documents;
+  let hasVersion = !absent.includes('appState');
 
   // These scenes are hidden, so the next write would erase their notes.
   const orphans = stored.scenes.filter((scene) => isOrphanScene(stored, scene));
   unreadable.scenes.push(...orphans.map((scene) => JSON.stringify(scene)));
 
-  // Keys to write before the next change. One is the version of a new scrapbook. The others had a
-  // write fail, and iOS would carry that value to the disk with a write to any other key.
-  const unsettled = new Set(absent.filter((key) => key === 'appState'));
-
   async function write({ key, value, text = JSON.stringify(value) }) {
     await setAside(storage, key, unreadable[key]);
     unreadable[key] = [];
-    unsettled.add(key);
     await storage.putAll(key, text);
-    unsettled.delete(key);
     stored = { ...stored, [key]: value };
   }
 
@@ -62,7 +57,8 @@ export async function openArchive(storage) {
       }));
       if (!removesRecords(stored, scrapbook)) writes.forEach(refuseOvergrowth);
 
-      for (const key of [...unsettled]) await write({ key, value: stored[key] });
+      if (!hasVersion) await write({ key: 'appState', value: stored.appState });
+      hasVersion = true;
       await writeAllOrPutBack(writes);
     },
   };
