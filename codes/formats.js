@@ -1,4 +1,10 @@
-const BARS = { isLinear: true, unitsPerModule: 1, quietZone: 10 };
+const BAR_HEIGHT_MM = 19;
+const BARS = {
+  isLinear: true,
+  unitsPerModule: 1,
+  quietZone: 10,
+  encoderOptions: { height: BAR_HEIGHT_MM },
+};
 const GRID = { isLinear: false, unitsPerModule: 2, quietZone: 2 };
 
 // Every fact about a format lives in this table.

@@ -4,7 +4,6 @@ import { EmptyState } from '../components/basics/EmptyState';
 import { Header } from '../components/frame/Header';
 import { Screen } from '../components/frame/Screen';
 import { EditList } from '../components/lists/EditList';
-import { CHEVRON } from '../components/lists/Row';
 import { deleteAction, renameAction } from '../components/lists/rowActions';
 import { NewStoryDialog } from '../components/stories/NewStoryDialog';
 import { RenameStoryDialog } from '../components/stories/RenameStoryDialog';
@@ -50,7 +49,7 @@ export function EditStoriesScreen() {
             <StoryRow
               story={story}
               leading={null}
-              trailing={CHEVRON}
+              detailColor="accent"
               onPress={() => router.navigate(`/story/${story.id}/edit`)}
             />
           )}

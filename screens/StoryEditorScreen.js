@@ -47,7 +47,7 @@ export function StoryEditorScreen() {
       <StoryRow
         story={story}
         label={TEXT.actions.renameNamed(story.name)}
-        trailing={<Icon name="pencil-outline" color="quiet" />}
+        trailing={<Icon name="create-outline" color="quiet" />}
         onPress={() => open(RenameStoryDialog, { story })}
       />
     </CardSlice>

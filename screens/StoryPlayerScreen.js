@@ -25,7 +25,7 @@ export function StoryPlayerScreen() {
   if (!story) return <GoHome />;
 
   const editAction = {
-    icon: 'pencil-outline',
+    icon: 'create-outline',
     label: TEXT.stories.editorTitle,
     onPress: () => router.navigate(`/story/${id}/edit`),
   };

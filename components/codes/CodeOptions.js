@@ -44,7 +44,7 @@ export function CodeOptions({ code, onClose }) {
   }
 
   const choices = [
-    { title: TEXT.actions.rename, icon: 'pencil-outline', onPress: () => setStep('rename') },
+    { title: TEXT.actions.rename, icon: 'create-outline', onPress: () => setStep('rename') },
     { title: TEXT.code.move, icon: 'folder-outline', onPress: () => setStep('move') },
     { title: TEXT.actions.delete, icon: 'trash-outline', color: 'danger', onPress: askToDelete },
   ];

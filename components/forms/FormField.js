@@ -20,10 +20,11 @@ export function FormField({ control, kind, label = TEXT.fields[kind].label, find
   const { field, fieldState } = useController({
     control,
     name: kind,
+    defaultValue: '',
     shouldUnregister: true,
     rules: { validate: (text) => findLengthError(kind, text) ?? findError?.(text) },
   });
-  const { ref, value = '', onChange } = field;
+  const { ref, value, onChange } = field;
 
   return (
     <TextField

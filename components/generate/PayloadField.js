@@ -38,5 +38,5 @@ export function PayloadField({ code, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 72, fontFamily: TYPE.payload.fontFamily },
+  input: { fontFamily: TYPE.payload.fontFamily },
 });

@@ -20,7 +20,7 @@ export function AddMenu({ onNewCategory, onNewStory, onClose }) {
     {
       title: TEXT.generate.title,
       detail: TEXT.home.generateHint,
-      icon: 'create-outline',
+      icon: 'text-outline',
       onPress: () => leaveFor('/generate'),
     },
     {

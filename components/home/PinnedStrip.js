@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/sizes';
 import { useScrapbook } from '../../contexts/ScrapbookContext';
 import { useVisibleRows, VisibleRowsContext } from '../../contexts/VisibleRowsContext';
@@ -8,20 +8,18 @@ import { Card } from '../basics/Card';
 import { CodeRow } from '../codes/CodeRow';
 import { SectionHeading } from '../lists/SectionHeading';
 
-const TILE_WIDTH = 82;
-const TITLE_WIDTH = 84;
+function renderPin({ item }) {
+  return (
+    <Card style={styles.pin}>
+      <CodeRow code={item} titleLines={2} detail={null} trailing={null} />
+    </Card>
+  );
+}
 
 export function PinnedStrip() {
   const codes = useScrapbook(pinnedCodes);
   const visibleRows = useVisibleRows();
-  const { fontScale } = useWindowDimensions();
   if (codes.length === 0) return null;
-
-  const renderPin = ({ item }) => (
-    <Card style={[styles.pin, { width: TILE_WIDTH + TITLE_WIDTH * fontScale }]}>
-      <CodeRow code={item} titleLines={2} detail={null} trailing={null} />
-    </Card>
-  );
 
   return (
     <VisibleRowsContext value={visibleRows}>
@@ -44,5 +42,5 @@ export function PinnedStrip() {
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -SPACE.screen },
   pins: { gap: SPACE.tight, paddingHorizontal: SPACE.screen },
-  pin: { borderRadius: RADIUS.list },
+  pin: { maxWidth: 240, justifyContent: 'center', borderRadius: RADIUS.list },
 });

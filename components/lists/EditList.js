@@ -26,16 +26,19 @@ export function EditList({ collection, records, nameOf, renderRow, actionsFor, h
     [],
   );
 
-  async function move({ from, to }) {
-    const record = rows[from];
+  async function saveOrder(order, index) {
+    const record = order[index];
+    const isSaved = await save(reorder, { collection, id: record.id, index });
+    setDropped((latest) => (latest === order ? null : latest));
+    if (!isSaved) return;
+    const news = TEXT.lists.moved(nameOf(record), index + 1, order.length);
+    AccessibilityInfo.announceForAccessibility(news);
+  }
+
+  function move({ from, to }) {
     const order = reorderItems(rows, from, to);
     setDropped(order);
-    const isSaved = await save(reorder, { collection, id: record.id, index: to });
-    setDropped((latest) => (latest === order ? null : latest));
-    if (isSaved) {
-      const news = TEXT.lists.moved(nameOf(record), to + 1, rows.length);
-      AccessibilityInfo.announceForAccessibility(news);
-    }
+    saveOrder(order, to);
   }
 
   return (

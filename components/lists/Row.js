@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   twoLines: { minHeight: HEIGHT.twoLineRow },
-  words: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

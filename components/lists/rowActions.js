@@ -1,7 +1,7 @@
 import { TEXT } from '../../locales/en';
 
 export function renameAction(name, onPress) {
-  return { icon: 'pencil-outline', label: TEXT.actions.renameNamed(name), onPress };
+  return { icon: 'create-outline', label: TEXT.actions.renameNamed(name), onPress };
 }
 
 export function deleteAction(name, onPress) {

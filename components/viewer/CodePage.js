@@ -12,6 +12,8 @@ import { DrawingSpinner } from '../codes/DrawingSpinner';
 import { PayloadText } from '../codes/PayloadText';
 import { codeSpace, titleHeight } from './codeSpace';
 
+const ROOM_FOR_A_FLAT_CODE = 180;
+
 // One code at full size. Only the text under it scrolls, so the code stays in front of the reader.
 export const CodePage = memo(function CodePage({ code, note, drawing, size, isSmall }) {
   const { scale: pixelRatio, fontScale } = useWindowDimensions();
@@ -34,7 +36,7 @@ export const CodePage = memo(function CodePage({ code, note, drawing, size, isSm
           role="img"
           aria-label={TEXT.code.label(code.title, formatLabel(code))}
           accessibilityIgnoresInvertColors
-          style={styles.code}
+          style={[styles.code, { minHeight: Math.min(ROOM_FOR_A_FLAT_CODE, space.height) }]}
         >
           <CodeImage drawing={drawing} {...fit} />
         </View>
@@ -72,7 +74,7 @@ export const CodePage = memo(function CodePage({ code, note, drawing, size, isSm
 
 const styles = StyleSheet.create({
   title: { justifyContent: 'center', paddingHorizontal: SPACE.screen },
-  code: { alignSelf: 'center' },
+  code: { alignSelf: 'center', justifyContent: 'center' },
   below: { flex: 1 },
   belowContent: { gap: SPACE.screen, paddingHorizontal: SPACE.screen, paddingVertical: 4 },
   note: { padding: SPACE.screen, borderRadius: RADIUS.list, backgroundColor: PAPER.field },

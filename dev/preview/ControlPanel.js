@@ -22,7 +22,8 @@ async function holdUp(file) {
 // Printed without the app's own drawing code, on off-white paper.
 function printSample({ format, payload }) {
   const bcid = FORMATS[format].encoder ?? format;
-  const svg = bwipjs.toSVG({ bcid, text: payload, padding: 12, backgroundcolor: 'F3EEE2' });
+  const paper = { padding: 12, backgroundcolor: 'F3EEE2' };
+  const svg = bwipjs.toSVG({ bcid, text: payload, includecheck: format === 'code93', ...paper });
   const [, width, height] = svg.match(/viewBox="0 0 (\d+) (\d+)"/);
   const sized = svg.replace('<svg', `<svg width="${width}" height="${height}"`);
   return new Blob([sized], { type: 'image/svg+xml' });

@@ -2,7 +2,7 @@ import { ControlPanel } from './ControlPanel';
 import './preview.css';
 import { usePreview } from './previewState';
 
-// A phone-sized frame beside the controls. In a narrow window a tab on the edge opens them.
+// A phone-sized frame beside the controls. In a narrow window a tab at the top opens them.
 export function PreviewShell({ children }) {
   const alert = usePreview((state) => state.alert);
 

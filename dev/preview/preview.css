@@ -71,15 +71,13 @@
 }
 .tab {
   position: fixed;
-  top: 40%;
-  right: 0;
-  padding: 10px 0;
+  top: 0;
+  padding: 0 12px;
   border: 0;
-  border-radius: 6px 0 0 6px;
+  border-radius: 0 0 6px 6px;
   background: #5b6470;
   color: white;
   font: 10px/14px system-ui;
-  writing-mode: vertical-rl;
 }
 
 .camera {

@@ -1,6 +1,6 @@
 const CREATED_AT = '2027-01-04T12:00:00.000Z';
 
-export const idOf = (name) => encodeURIComponent(name).replace(/\W/g, '-');
+export const idOf = (name) => encodeURIComponent(name).replace(/%20|\W/g, '-');
 
 function buildCode(outline, categoryId, sortIndex) {
   const fields = typeof outline === 'string' ? { title: outline } : outline;
