@@ -1,0 +1,42 @@
+import { useCallback, useEffect, useImperativeHandle, useState } from 'react';
+import { Platform, View } from 'react-native';
+import { FORMATS } from '../../codes/formats';
+
+// What this platform's camera reports for a code.
+export function cameraEvent({ format, payload }) {
+  const type = FORMATS[format].cameraType;
+  if (Platform.OS === 'ios') return { type: format === 'upca' ? 'ean13' : type, data: payload };
+  return { type, data: 'shortened for display', raw: payload };
+}
+
+// `status` is the permission as the system has it, and `answer` what the owner says when asked.
+export function createFakeCamera({ status = 'granted', answer, hasTorch = true } = {}) {
+  const camera = { status, hasTorch: async () => hasTorch, CameraView, useCameraPermissions };
+
+  async function ask() {
+    if (camera.status === 'undetermined') camera.status = answer;
+  }
+
+  // Like the real hook, it sees a change only when it is told to look.
+  function useCameraPermissions({ request } = {}) {
+    const [permission, setPermission] = useState(null);
+    const refresh = useCallback(async () => {
+      setPermission({ status: camera.status, granted: camera.status === 'granted' });
+    }, []);
+    useEffect(() => {
+      Promise.resolve(request && ask()).then(refresh);
+    }, [request, refresh]);
+    return [permission, () => ask().then(refresh), refresh];
+  }
+
+  return camera;
+}
+
+function CameraView({ ref, ...props }) {
+  const [isPreviewPaused, setPreviewPaused] = useState(false);
+  useImperativeHandle(ref, () => ({ pausePreview: async () => setPreviewPaused(true) }));
+  const isRunning = Platform.OS === 'ios' ? props.active !== false : !isPreviewPaused;
+  return (
+    <View testID="camera" isRunning={isRunning} isPreviewPaused={isPreviewPaused} {...props} />
+  );
+}

@@ -1,0 +1,255 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { refuse, takeASecond } from '../fakes/fakeStorage';
+import {
+  answerAlert,
+  button,
+  currentRoute,
+  field,
+  launch,
+  pressBack,
+  restart,
+  scan,
+  swipeBack,
+  tap,
+  text,
+  type,
+  wait,
+} from '../support/app';
+import { undrawnCodes } from '../support/encoder';
+
+const TICKET = { format: 'qr', payload: 'ticket' };
+
+async function scanToSave(code, options) {
+  const phone = await launch({ route: '/scan', ...options });
+  await scan(code);
+  return phone;
+}
+
+async function pickCategory(id) {
+  if (Platform.OS === 'ios') await tap(/^Category: /);
+  const picker = screen.getAllByLabelText('Category').at(-1);
+  await fireEvent(picker, 'valueChange', id);
+  if (Platform.OS === 'ios') await tap('Done');
+}
+
+const savedCodes = (phone) => phone.storage.stored('codes');
+
+describe('saving', () => {
+  test('the very first code takes one tap', async () => {
+    await scanToSave(TICKET, { documents: {} });
+
+    await tap('Save');
+    await restart();
+
+    expect(button('My codes, 1 code')).toBeOnTheScreen();
+  });
+
+  test('keeps the payload exactly', async () => {
+    const payload = ' a%20b%2525 &?#/\r\n"<svg>😀 ';
+    const phone = await scanToSave({ format: 'qr', payload });
+
+    await tap('Save');
+
+    expect(savedCodes(phone)).toMatchObject([{ payload, format: 'qr', source: 'scanned' }]);
+  });
+
+  test('keeps a UPC-A as UPC-A', async () => {
+    const code = { format: 'upca', payload: '012345678905' };
+    const phone = await scanToSave(code);
+
+    await tap('Save');
+
+    expect(savedCodes(phone)).toMatchObject([code]);
+  });
+
+  test('with a double tap saves once', async () => {
+    const phone = await scanToSave(TICKET);
+    phone.storage.beforeWrite = takeASecond;
+
+    await tap('Save');
+    await tap('Save');
+    await wait(5000);
+
+    expect(savedCodes(phone)).toHaveLength(1);
+  });
+
+  test('leads to a viewer whose way back skips the form and the camera', async () => {
+    await scanToSave(TICKET);
+    await type('Title', 'Edited');
+    await tap('Save');
+
+    await pressBack();
+
+    expect(currentRoute()).toBe('/');
+  });
+
+  test('that fails says so, and keeps what was typed for another try', async () => {
+    const phone = await scanToSave(TICKET);
+    await type('Title', 'Concert');
+    phone.storage.beforeWrite = refuse;
+
+    await tap('Save');
+    expect(text("Couldn't save — try again")).toBeOnTheScreen();
+
+    phone.storage.beforeWrite = null;
+    await tap('Save');
+    expect(savedCodes(phone)).toMatchObject([{ title: 'Concert' }]);
+  });
+
+  test('into a full scrapbook names the cause', async () => {
+    await scanToSave(TICKET, { categories: { Big: undrawnCodes(880, 2000) } });
+
+    await tap('Save');
+
+    expect(text('Storage for codes is full — delete some to make room')).toBeOnTheScreen();
+  });
+
+  test('a duplicate names the earlier code, and is allowed', async () => {
+    const phone = await scanToSave(TICKET, {
+      categories: { Cards: [{ title: 'Zoo', ...TICKET }] },
+    });
+    expect(text("Already saved as 'Zoo'")).toBeOnTheScreen();
+
+    await tap('Save');
+    expect(savedCodes(phone)).toHaveLength(2);
+  });
+
+  test("a code that can't be redrawn advises keeping the original, and stores it", async () => {
+    const binary = { format: 'aztec', payload: 'T1\ufffd' };
+    const phone = await scanToSave(binary);
+    expect(text(/Keep the original/)).toBeOnTheScreen();
+
+    await tap('Save');
+    expect(savedCodes(phone)).toMatchObject([binary]);
+  });
+
+  test('is refused for over 2,000 characters, which are still copied whole', async () => {
+    const payload = 'a'.repeat(2001);
+    const phone = await scanToSave({ format: 'qr', payload });
+
+    await tap('Copy');
+
+    expect(text(/over 2,000 characters/)).toBeOnTheScreen();
+    expect(phone.clipboard.text).toBe(payload);
+  });
+});
+
+describe('the title', () => {
+  test("of a Wi-Fi code starts as the network's name", async () => {
+    await scanToSave({ format: 'qr', payload: 'WIFI:S:Guest;T:WPA;P:hunter2;;' });
+
+    expect(field('Title')).toHaveDisplayValue('Guest');
+  });
+
+  test.each([
+    ['   ', 'Enter a title.'],
+    ['a'.repeat(61), '1 character over the limit of 60.'],
+  ])('%j is refused with the reason', async (title, reason) => {
+    const phone = await scanToSave(TICKET);
+
+    await type('Title', title);
+    await tap('Save');
+
+    expect(text(reason)).toBeOnTheScreen();
+    expect(savedCodes(phone)).toEqual([]);
+  });
+
+  test.each([
+    ['  Café   Été ', 'Café Été'],
+    ['🇵🇹'.repeat(60), '🇵🇹'.repeat(60)],
+  ])('%j is taken as typed, less stray spaces', async (typed, title) => {
+    const phone = await scanToSave(TICKET);
+
+    await type('Title', typed);
+    await tap('Save');
+
+    expect(savedCodes(phone)).toMatchObject([{ title }]);
+  });
+
+  test('is not lost by leaving without a question', async () => {
+    await scanToSave(TICKET);
+    await type('Title', 'Concert');
+
+    await swipeBack();
+    await answerAlert('Keep Editing');
+
+    expect(field('Title')).toHaveDisplayValue('Concert');
+  });
+});
+
+describe('the category', () => {
+  const newest = { title: 'Gym', createdAt: '2027-01-06T00:00:00.000Z' };
+  const categories = { Travel: ['Flight'], Cards: [newest], Empty: [] };
+  const categoryOfTicket = (phone) => savedCodes(phone).at(-1).categoryId;
+
+  test('starts as the one last saved into', async () => {
+    const phone = await scanToSave(TICKET, { categories });
+
+    await tap('Save');
+
+    expect(categoryOfTicket(phone)).toBe('Cards');
+  });
+
+  test('starts as the one that the scan began in', async () => {
+    const phone = await launch({ route: '/category/Empty', categories });
+
+    await tap('Scan');
+    await scan(TICKET);
+    await tap('Save');
+
+    expect(categoryOfTicket(phone)).toBe('Empty');
+  });
+
+  test('can be picked', async () => {
+    const phone = await scanToSave(TICKET, { categories });
+
+    await pickCategory('Travel');
+    await tap('Save');
+
+    expect(categoryOfTicket(phone)).toBe('Travel');
+  });
+
+  test('can be created on the spot', async () => {
+    await scanToSave(TICKET, { categories });
+
+    await pickCategory('new');
+    await type('New category', 'Concerts');
+    await tap('Save');
+    await tap('Close');
+
+    expect(button('Concerts, 1 code')).toBeOnTheScreen();
+  });
+
+  test.each([[['new']], [['new', 'Travel', 'new']]])(
+    'needs a name after picking %j',
+    async (picks) => {
+      await scanToSave(TICKET, { categories });
+
+      for (const id of picks) await pickCategory(id);
+      await tap('Save');
+
+      expect(text('Enter a name.')).toBeOnTheScreen();
+    },
+  );
+
+  test('needs no name after a change of mind', async () => {
+    const phone = await scanToSave(TICKET, { categories });
+
+    await pickCategory('new');
+    await pickCategory('Travel');
+    await tap('Save');
+
+    expect(categoryOfTicket(phone)).toBe('Travel');
+  });
+
+  test('is the existing one when its name is typed in another case', async () => {
+    const phone = await scanToSave(TICKET, { categories });
+
+    await pickCategory('new');
+    await type('New category', ' TRAVEL ');
+    await tap('Save');
+
+    expect(categoryOfTicket(phone)).toBe('Travel');
+  });
+});

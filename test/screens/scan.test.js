@@ -1,0 +1,237 @@
+import { act, screen } from '@testing-library/react-native';
+import { refuse } from '../fakes/fakeStorage';
+import {
+  cameraView,
+  currentRoute,
+  field,
+  launch,
+  restart,
+  scan,
+  setAppState,
+  showCamera,
+  startCamera,
+  tap,
+  text,
+  wait,
+} from '../support/app';
+import { silenceWarnings } from '../support/store';
+
+const QR = { format: 'qr', payload: 'ticket' };
+const CODE_93 = { format: 'code93', payload: 'AB-93' };
+
+async function openScanner(options) {
+  const phone = await launch({ route: '/scan', ...options });
+  await startCamera();
+  return phone;
+}
+
+describe('a read', () => {
+  test('is looked for in the twelve listed formats', async () => {
+    await openScanner();
+
+    expect([...cameraView().barcodeScannerSettings.barcodeTypes].sort().join(' ')).toBe(
+      'aztec code128 code39 code93 datamatrix ean13 ean8 itf14 pdf417 qr upc_a upc_e',
+    );
+  });
+
+  test('freezes the picture and stops the camera', async () => {
+    await openScanner();
+
+    await showCamera(QR);
+
+    expect(cameraView()).toMatchObject({ isPreviewPaused: true, isRunning: false });
+  });
+
+  test('vibrates once, after the camera has stopped', async () => {
+    const phone = await openScanner();
+
+    await showCamera(QR);
+    await showCamera(QR);
+    expect(phone.vibrations).toBe(0);
+
+    await wait(500);
+    expect(phone.vibrations).toBe(1);
+  });
+
+  test('keeps the first code when another follows at once', async () => {
+    await openScanner();
+
+    await showCamera(QR);
+    await showCamera({ format: 'qr', payload: 'other' });
+    await wait(500);
+
+    expect(field('Title')).toHaveDisplayValue('ticket');
+  });
+
+  test('releases the camera when the Save screen opens', async () => {
+    await openScanner();
+
+    await scan(QR);
+
+    expect(cameraView()).toBeUndefined();
+  });
+
+  test('can be followed by another after closing the Save screen', async () => {
+    await openScanner();
+    await scan(QR);
+    await tap('Close');
+    await wait(1500);
+
+    await scan({ format: 'qr', payload: 'second' });
+
+    expect(field('Title')).toHaveDisplayValue('second');
+  });
+});
+
+describe('the debounce', () => {
+  test('ignores any code for 1.5 s after a read', async () => {
+    await openScanner();
+    await scan(CODE_93);
+    await tap('Scan Again');
+
+    await scan(QR);
+
+    expect(currentRoute()).toBe('/scan');
+  });
+
+  test('gives 1.5 s to move off the same code, however long its result was open', async () => {
+    await openScanner();
+    await scan(CODE_93);
+    await wait(5000);
+    await tap('Scan Again');
+
+    await scan(CODE_93);
+    expect(text('Scan result')).toBeNull();
+
+    await wait(1000);
+    await scan(CODE_93);
+    expect(text('Scan result')).toBeOnTheScreen();
+  });
+});
+
+describe('a code without a check digit', () => {
+  test.each([
+    ['code39', 'LIB-88213'],
+    ['itf14', '123456'],
+    ['itf14', '10012345678901'],
+  ])('such as %s %s waits for a second read', async (format, payload) => {
+    await openScanner();
+
+    await showCamera({ format, payload });
+    expect(cameraView().isRunning).toBe(true);
+
+    await showCamera({ format, payload });
+    expect(cameraView().isRunning).toBe(false);
+  });
+
+  test('is not taken from a partial view', async () => {
+    await openScanner();
+
+    await showCamera({ format: 'itf14', payload: '345678' });
+    await scan({ format: 'itf14', payload: '12345678' });
+
+    expect(field('Title')).toHaveDisplayValue('12345678');
+  });
+
+  test('is not what a valid ITF-14 is', async () => {
+    await openScanner();
+
+    await showCamera({ format: 'itf14', payload: '10012345678902' });
+
+    expect(cameraView().isRunning).toBe(false);
+  });
+});
+
+describe('the torch', () => {
+  test('is hidden on a phone without one', async () => {
+    await openScanner({ camera: { hasTorch: false } });
+
+    expect(screen.queryByRole('switch', { name: 'Torch' })).toBeNull();
+  });
+
+  test('is remembered across a restart', async () => {
+    await openScanner();
+    await tap('Torch', 'switch');
+
+    await restart();
+    await tap('Scan');
+
+    expect(screen.getByRole('switch', { name: 'Torch' })).toBeChecked();
+  });
+
+  test('is lit only once the camera is ready', async () => {
+    await launch({ route: '/scan', appState: { torchLastOn: true } });
+    expect(cameraView().enableTorch).toBe(false);
+
+    await startCamera();
+    expect(cameraView().enableTorch).toBe(true);
+  });
+
+  test('works when its state cannot be stored', async () => {
+    silenceWarnings();
+    const phone = await openScanner();
+    phone.storage.beforeWrite = refuse;
+
+    await tap('Torch', 'switch');
+
+    expect(cameraView().enableTorch).toBe(true);
+  });
+});
+
+describe('the camera', () => {
+  test('starts once the owner allows it', async () => {
+    await launch({ route: '/scan', camera: { status: 'undetermined', answer: 'granted' } });
+
+    expect(cameraView().isRunning).toBe(true);
+  });
+
+  test('is explained when the owner refuses it', async () => {
+    await launch({ route: '/scan', camera: { status: 'undetermined', answer: 'denied' } });
+
+    expect(text('Camera access is off')).toBeOnTheScreen();
+  });
+
+  test('starts on return from allowing it in Settings', async () => {
+    const phone = await launch({ route: '/scan', camera: { status: 'denied' } });
+
+    await setAppState('background');
+    phone.camera.status = 'granted';
+    await setAppState('active');
+
+    expect(cameraView().isRunning).toBe(true);
+  });
+
+  test('is not needed for Type & Generate', async () => {
+    await launch({ route: '/scan', camera: { status: 'denied' } });
+
+    await tap('Type & Generate');
+
+    expect(currentRoute()).toBe('/generate');
+  });
+
+  test('can be retried after failing to start', async () => {
+    await launch({ route: '/scan' });
+
+    await act(() => cameraView().onMountError({ message: 'In use' }));
+    expect(text("The camera didn't start")).toBeOnTheScreen();
+
+    await tap('Retry');
+    expect(cameraView().isRunning).toBe(true);
+  });
+
+  test('is released in the background', async () => {
+    await openScanner();
+
+    await setAppState('background');
+
+    expect(cameraView()).toBeUndefined();
+  });
+
+  test('is released on Close', async () => {
+    await openScanner();
+
+    await tap('Close');
+
+    expect(cameraView()).toBeUndefined();
+  });
+});
