@@ -9,6 +9,8 @@ export const HEIGHT = {
   row: 56,
   twoLineRow: 64,
   pagerBar: 76,
+  smallestPreview: 96,
+  preview: 232,
 };
 
 export const SPACE = { screen: 16, card: 20, parts: 12, tight: 8 };

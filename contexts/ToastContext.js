@@ -26,7 +26,7 @@ export function ToastProvider({ children }) {
   );
 }
 
-// Returns a function that shows `{ message, action }`, or hides the toast when given null.
+// Returns the toast's state setter: `{ message, action }` shows one, and null hides it.
 export function useToast() {
   return use(SetToastContext);
 }

@@ -1,10 +1,9 @@
-const number = (value) => value.toLocaleString('en');
+const number = new Intl.NumberFormat('en').format;
 const count = (value, noun) => `${number(value)} ${noun}${value === 1 ? '' : 's'}`;
 const codes = (value) => count(value, 'code');
 const scenes = (value) => count(value, 'scene');
 
 const INVISIBLE_CHARACTERS = { '\n': 'a line break', '\r': 'a line break', '\t': 'a tab' };
-const STORED_THINGS = { appState: 'stories' };
 
 export const TEXT = {
   appName: 'Stubbook',
@@ -43,7 +42,7 @@ export const TEXT = {
       hint: 'A newer version saved it. Nothing has been changed.',
     },
     write: "Couldn't save — try again",
-    full: (key) => `Storage for ${STORED_THINGS[key] ?? key} is full — delete some to make room`,
+    full: (key) => `Storage for ${key} is full — delete some to make room`,
     copy: "Couldn't copy — try again",
   },
 
@@ -123,7 +122,7 @@ export const TEXT = {
     format: 'Format',
     label: 'Text',
     placeholders: { qr: 'A link, a note, anything', code128: 'A card or ticket number' },
-    waiting: 'Your code appears here',
+    waiting: 'Live preview',
     tooThin: 'These bars will be too thin for many readers. A QR code would scan better.',
     useQr: 'Use QR instead',
     errors: {
@@ -230,7 +229,7 @@ export const TEXT = {
     addNote: 'Add a note',
     notePlaceholder: 'Gate, seat, time, what to say…',
     label: (place, title, note) => [`Scene ${place}: ${title}`, note].filter(Boolean).join('. '),
-    deleted: 'Scene deleted',
+    deleted: (value) => `${scenes(value)} deleted`,
     previous: 'Previous scene',
     next: 'Next scene',
     upNext: (title) => `Next: ${title}`,

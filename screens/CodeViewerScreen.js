@@ -49,12 +49,13 @@ function CodeViewer({ opened }) {
 
   return (
     <CodeShow
+      caption={category.name}
       pages={pages}
       index={code.sortIndex}
       onIndexChange={(index) => setShownId(codes[index].id)}
       words={TEXT.code}
       actions={actions}
-      progress={<PageCount index={code.sortIndex} count={codes.length} caption={category.name} />}
+      progress={codes.length > 1 && <PageCount index={code.sortIndex} count={codes.length} />}
       overlay={overlay}
     />
   );

@@ -1,6 +1,5 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { checkTyped } from '../codes/checkTyped';
 import { Button } from '../components/basics/Button';
 import { CodePreview } from '../components/codes/CodePreview';
@@ -10,7 +9,6 @@ import { FormatToggle } from '../components/generate/FormatToggle';
 import { PayloadField } from '../components/generate/PayloadField';
 import { PreviewPlaceholder } from '../components/generate/PreviewPlaceholder';
 import { ThinBarsAdvice } from '../components/generate/ThinBarsAdvice';
-import { SPACE } from '../constants/sizes';
 import { useDebounced } from '../hooks/useDebounced';
 import { useOpenSave } from '../hooks/useDraft';
 import { useDrawing } from '../hooks/useDrawing';
@@ -18,14 +16,12 @@ import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { TEXT } from '../locales/en';
 
 const PREVIEW_DELAY_MS = 250;
-const PREVIEW_SHARE = 0.27;
 
 const isDrawable = (code) => code.payload !== '' && !checkTyped(code);
 
 export function GenerateScreen() {
   const openSave = useOpenSave();
   const isFocused = useIsFocused();
-  const height = Math.round(useWindowDimensions().height * PREVIEW_SHARE);
   const [typed, setTyped] = useState({ format: 'qr', payload: '' });
   const previewed = useDebounced(typed, PREVIEW_DELAY_MS);
   const drawing = useDrawing(previewed, isDrawable(previewed) ? 'now' : 'never');
@@ -45,37 +41,17 @@ export function GenerateScreen() {
   );
 
   return (
-    <Screen header={<Header title={TEXT.generate.title} />} footer={saveButton}>
-      <View style={styles.top}>
-        <FormatToggle value={typed.format} onChange={setFormat} />
-        {canSave ? (
-          <CodePreview
-            code={previewed}
-            drawing={drawing}
-            height={height}
-            isStale={previewed !== typed}
-          />
-        ) : (
-          <PreviewPlaceholder format={typed.format} height={height} />
-        )}
-      </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.entry}
-        contentContainerStyle={styles.entryContent}
-      >
-        <PayloadField code={typed} onChange={(payload) => setTyped({ ...typed, payload })} />
-        {showsBars && drawing && (
-          <ThinBarsAdvice code={previewed} drawing={drawing} onUseQr={() => setFormat('qr')} />
-        )}
-      </ScrollView>
+    <Screen scrolls header={<Header title={TEXT.generate.title} />} footer={saveButton}>
+      <FormatToggle value={typed.format} onChange={setFormat} />
+      {canSave ? (
+        <CodePreview code={previewed} drawing={drawing} isStale={previewed !== typed} />
+      ) : (
+        <PreviewPlaceholder format={typed.format} />
+      )}
+      <PayloadField code={typed} onChange={(payload) => setTyped({ ...typed, payload })} />
+      {showsBars && drawing && (
+        <ThinBarsAdvice code={previewed} drawing={drawing} onUseQr={() => setFormat('qr')} />
+      )}
     </Screen>
   );
 }
-
-// Only the field scrolls, and the preview shrinks, so both stay in sight above the keyboard.
-const styles = StyleSheet.create({
-  top: { flexShrink: 1, gap: SPACE.parts, paddingHorizontal: SPACE.screen },
-  entry: { flex: 1, minHeight: 96 },
-  entryContent: { gap: SPACE.tight, paddingHorizontal: SPACE.screen, paddingTop: SPACE.parts },
-});

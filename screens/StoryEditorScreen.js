@@ -16,30 +16,21 @@ import { SceneRow } from '../components/stories/SceneRow';
 import { StoryRow } from '../components/stories/StoryRow';
 import { SPACE } from '../constants/sizes';
 import { useScrapbook } from '../contexts/ScrapbookContext';
-import { useToast } from '../contexts/ToastContext';
-import { useChange } from '../hooks/useChange';
+import { useDeleteScene } from '../hooks/useDeleteScene';
 import { useOverlay } from '../hooks/useOverlay';
 import { useScenes } from '../hooks/useScenes';
 import { TEXT } from '../locales/en';
-import { deleteScene, restoreScene } from '../store/changes/scenes';
 import { findStory } from '../store/selectors';
 
 // Each edit is saved as it is made, so there is nothing to lose by leaving.
 export function StoryEditorScreen() {
   const { id } = useLocalSearchParams();
   const router = useRouter();
-  const save = useChange();
-  const showToast = useToast();
+  const deleteWithUndo = useDeleteScene();
   const story = useScrapbook(findStory, id);
   const scenes = useScenes(id);
   const [overlay, open] = useOverlay();
   if (!story) return <GoHome />;
-
-  async function deleteWithUndo(scene) {
-    if (!(await save(deleteScene, scene))) return;
-    const undo = { title: TEXT.actions.undo, onPress: () => save(restoreScene, scene) };
-    showToast({ message: TEXT.scene.deleted, action: undo });
-  }
 
   const header = <Header title={TEXT.stories.editorTitle} />;
   const nameCard = (

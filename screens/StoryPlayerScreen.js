@@ -68,7 +68,7 @@ function Playback({ story, scenes, editAction }) {
 
   return (
     <CodeShow
-      title={story.name}
+      caption={story.name}
       pages={scenes}
       index={index}
       onIndexChange={goTo}

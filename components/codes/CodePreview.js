@@ -3,23 +3,22 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fitDrawing, squeezeDrawing } from '../../codes/fitDrawing';
 import { formatLabel } from '../../codes/formats';
 import { PAPER } from '../../constants/colors';
-import { SPACE } from '../../constants/sizes';
+import { HEIGHT, SPACE } from '../../constants/sizes';
 import { PaletteContext } from '../../contexts/PaletteContext';
 import { TEXT } from '../../locales/en';
-import { Card } from '../basics/Card';
 import { CodeImage } from './CodeImage';
 import { DrawingSpinner } from './DrawingSpinner';
+import { PreviewCard } from './PreviewCard';
 
 const MAX_WIDTH = 340;
 const MARGIN = SPACE.tight;
 
-// A drawing on a white card, which gives up height when the keyboard needs it.
-export function CodePreview({ code, drawing, height, isStale }) {
+export function CodePreview({ code, drawing, isStale }) {
   const window = useWindowDimensions();
-  const [givenHeight, setGivenHeight] = useState(height);
+  const [height, setHeight] = useState(HEIGHT.preview);
   const space = {
     width: Math.min(MAX_WIDTH, window.width - 2 * (SPACE.screen + MARGIN)),
-    height: Math.max(MARGIN, givenHeight - 2 * MARGIN),
+    height: Math.max(MARGIN, height - 2 * MARGIN),
   };
   const fit =
     drawing &&
@@ -28,10 +27,9 @@ export function CodePreview({ code, drawing, height, isStale }) {
 
   return (
     <PaletteContext value={PAPER}>
-      <Card
+      <PreviewCard
         accessibilityIgnoresInvertColors
-        onLayout={({ nativeEvent }) => setGivenHeight(nativeEvent.layout.height)}
-        style={[styles.card, { height }]}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       >
         {drawing ? (
           <View
@@ -45,12 +43,11 @@ export function CodePreview({ code, drawing, height, isStale }) {
         ) : (
           <DrawingSpinner />
         )}
-      </Card>
+      </PreviewCard>
     </PaletteContext>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
   stale: { opacity: 0.3 },
 });

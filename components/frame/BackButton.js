@@ -1,11 +1,12 @@
 import { useRouter } from 'expo-router';
+import { memo } from 'react';
 import { Platform } from 'react-native';
 import { TEXT } from '../../locales/en';
 import { IconButton } from '../basics/IconButton';
 
 const BACK_ICON = Platform.OS === 'android' ? 'arrow-back' : 'chevron-back';
 
-export function BackButton({ closes, fill }) {
+export const BackButton = memo(function BackButton({ closes, fill }) {
   const router = useRouter();
   return (
     <IconButton
@@ -15,4 +16,4 @@ export function BackButton({ closes, fill }) {
       onPress={() => router.back()}
     />
   );
-}
+});

@@ -3,27 +3,26 @@ import { HEIGHT } from '../../constants/sizes';
 import { AppText } from '../basics/AppText';
 import { BackButton } from './BackButton';
 
-// The children are the actions on the right.
-export function Header({ title, closes, children }) {
+// A screen whose content has a title of its own gives a `caption`. The children are the actions.
+export function Header({ title, caption, closes, children }) {
   return (
     <View style={styles.header}>
-      <View style={styles.yieldingSide}>
+      <View style={title && styles.side}>
         <BackButton closes={closes} />
       </View>
-      <View style={styles.middle}>
-        {title && (
-          <AppText type="title" role="heading" isCentered numberOfLines={2}>
-            {title}
-          </AppText>
-        )}
-      </View>
-      <View style={children ? styles.actions : styles.yieldingSide}>{children}</View>
+      {title ? (
+        <AppText type="title" role="heading" isCentered numberOfLines={2} style={styles.words}>
+          {title}
+        </AppText>
+      ) : (
+        <AppText type="heading" color="quiet" numberOfLines={1} style={styles.words}>
+          {caption}
+        </AppText>
+      )}
+      <View style={[styles.side, styles.actions]}>{children}</View>
     </View>
   );
 }
-
-// Equal sides centre a short title. A long one takes their spare room before it wraps.
-const SIDE = 2 * HEIGHT.touch;
 
 const styles = StyleSheet.create({
   header: {
@@ -32,7 +31,7 @@ const styles = StyleSheet.create({
     minHeight: HEIGHT.header,
     paddingHorizontal: 6,
   },
-  yieldingSide: { flexDirection: 'row', width: SIDE, minWidth: HEIGHT.touch, flexShrink: 1000 },
-  middle: { flexGrow: 1, flexShrink: 1 },
-  actions: { flexDirection: 'row', justifyContent: 'flex-end', minWidth: SIDE },
+  side: { flexDirection: 'row', minWidth: 62 },
+  words: { flex: 1 },
+  actions: { justifyContent: 'flex-end' },
 });

@@ -16,13 +16,14 @@ export function Screen({ palette, backdrop, header, footer, overlay, scrolls, is
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   // A modal on iOS starts below the status bar.
-  const paddingTop = isModal && Platform.OS === 'ios' ? 0 : insets.top;
+  const startsLow = isModal && Platform.OS === 'ios';
+  const paddingTop = startsLow ? 0 : insets.top;
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.page }]}>
       {isFocused && <StatusBar style={colors.isDark ? 'light' : 'dark'} />}
       {backdrop}
-      <KeyboardSpace>
+      <KeyboardSpace startsLow={startsLow}>
         <PaletteContext value={colors}>
           <View aria-hidden={Boolean(overlay)} style={[styles.content, { paddingTop }]}>
             {header}
@@ -52,7 +53,7 @@ function ScrollingBody({ children }) {
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
   content: { flex: 1, pointerEvents: 'box-none' },
-  scrolled: { gap: SPACE.screen, padding: SPACE.screen, paddingTop: 4 },
+  scrolled: { flexGrow: 1, gap: SPACE.parts, paddingHorizontal: SPACE.screen, paddingVertical: 4 },
   footer: {
     gap: SPACE.tight,
     paddingHorizontal: SPACE.screen,

@@ -38,5 +38,5 @@ export function PayloadField({ code, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  input: { fontFamily: TYPE.payload.fontFamily },
+  input: { minHeight: 84, maxHeight: 124, fontFamily: TYPE.payload.fontFamily },
 });

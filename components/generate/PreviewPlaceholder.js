@@ -1,22 +1,16 @@
-import { StyleSheet } from 'react-native';
-import { SPACE } from '../../constants/sizes';
 import { TEXT } from '../../locales/en';
 import { AppText } from '../basics/AppText';
-import { Card } from '../basics/Card';
 import { Icon } from '../basics/Icon';
 import { formatIcon } from '../codes/formatIcon';
+import { PreviewCard } from '../codes/PreviewCard';
 
-export function PreviewPlaceholder({ format, height }) {
+export function PreviewPlaceholder({ format }) {
   return (
-    <Card style={[styles.card, { height }]}>
+    <PreviewCard>
       <Icon name={formatIcon({ format })} size={36} color="quiet" />
-      <AppText type="detail" color="quiet" isCentered>
+      <AppText type="detail" color="quiet" isCentered numberOfLines={1}>
         {TEXT.generate.waiting}
       </AppText>
-    </Card>
+    </PreviewCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexShrink: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.tight },
-});

@@ -10,13 +10,15 @@ import { Notice } from '../basics/Notice';
 import { CodeImage } from '../codes/CodeImage';
 import { DrawingSpinner } from '../codes/DrawingSpinner';
 import { PayloadText } from '../codes/PayloadText';
-import { codeSpace, titleHeight } from './codeSpace';
+import { codeSpace, titleSpace } from './codeSpace';
 
-const ROOM_FOR_A_FLAT_CODE = 180;
+const ROOM_FOR_A_FLAT_CODE = 160;
 
 // One code at full size. Only the text under it scrolls, so the code stays in front of the reader.
 export const CodePage = memo(function CodePage({ code, note, drawing, size, isSmall }) {
   const { scale: pixelRatio, fontScale } = useWindowDimensions();
+  const { isLinear } = FORMATS[code.format];
+  const title = titleSpace(fontScale);
   const space = codeSpace(size, { code, hasNote: Boolean(note), fontScale });
   const fit = drawing && fitDrawing(drawing, space, { pixelRatio, isSmall });
   const isDrawing = drawing === undefined;
@@ -24,8 +26,8 @@ export const CodePage = memo(function CodePage({ code, note, drawing, size, isSm
 
   return (
     <>
-      <View style={[styles.title, { minHeight: titleHeight(fontScale) }]}>
-        <AppText type="codeTitle" role="heading" isCentered numberOfLines={2}>
+      <View style={[styles.title, { minHeight: title.height }]}>
+        <AppText type="codeTitle" role="heading" isCentered numberOfLines={title.lines}>
           {code.title}
         </AppText>
       </View>
@@ -36,7 +38,11 @@ export const CodePage = memo(function CodePage({ code, note, drawing, size, isSm
           role="img"
           aria-label={TEXT.code.label(code.title, formatLabel(code))}
           accessibilityIgnoresInvertColors
-          style={[styles.code, { minHeight: Math.min(ROOM_FOR_A_FLAT_CODE, space.height) }]}
+          style={[
+            styles.code,
+            isLinear && styles.bars,
+            { minHeight: Math.min(ROOM_FOR_A_FLAT_CODE, space.height) },
+          ]}
         >
           <CodeImage drawing={drawing} {...fit} />
         </View>
@@ -54,12 +60,10 @@ export const CodePage = memo(function CodePage({ code, note, drawing, size, isSm
               message={TEXT.code.cantRedraw}
               detail={drawing ? TEXT.code.tooLargeForScreen : TEXT.code.useOriginal}
             />
-            <PayloadText code={code} isCentered />
+            <PayloadText code={code} smallest="payloadMedium" isCentered />
           </>
         )}
-        {fit && FORMATS[code.format].isLinear && (
-          <PayloadText code={code} type="payloadMedium" isCentered />
-        )}
+        {fit && isLinear && <PayloadText code={code} type="payloadMedium" isCentered />}
         {Boolean(note) && (
           <View style={styles.note}>
             <AppText type="note" isCentered>
@@ -75,6 +79,7 @@ export const CodePage = memo(function CodePage({ code, note, drawing, size, isSm
 const styles = StyleSheet.create({
   title: { justifyContent: 'center', paddingHorizontal: SPACE.screen },
   code: { alignSelf: 'center', justifyContent: 'center' },
+  bars: { justifyContent: 'flex-end' },
   below: { flex: 1 },
   belowContent: { gap: SPACE.screen, paddingHorizontal: SPACE.screen, paddingVertical: 4 },
   note: { padding: SPACE.screen, borderRadius: RADIUS.list, backgroundColor: PAPER.field },

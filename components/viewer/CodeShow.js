@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { PAPER } from '../../constants/colors';
 import { HEIGHT, SPACE } from '../../constants/sizes';
 import { useBrightScreen } from '../../hooks/useBrightScreen';
@@ -14,7 +14,7 @@ import { CodePager } from './CodePager';
 // A page is `{ id, code, note }`. `words` names the pages for screen readers, `progress` goes
 // between the arrows and `offer` above them.
 export function CodeShow({
-  title,
+  caption,
   pages,
   index,
   onIndexChange,
@@ -28,13 +28,18 @@ export function CodeShow({
   const isFocused = useIsFocused();
   useBrightScreen();
 
+  // Coming from Search, the keyboard would stay up over the code.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   const news = words.announce(index + 1, pages.length, pages[index].code.title);
   useEffect(() => {
     if (isFocused) AccessibilityInfo.announceForAccessibility(news);
   }, [isFocused, news]);
 
   const header = (
-    <Header title={title} closes>
+    <Header caption={caption} closes>
       <IconButton
         icon={isSmall ? 'expand-outline' : 'contract-outline'}
         label={isSmall ? TEXT.code.larger : TEXT.code.smaller}

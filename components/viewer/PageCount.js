@@ -12,9 +12,11 @@ export function PageCount({ index, count, icon, caption }) {
         </AppText>
         {icon && <Icon name={icon} size={14} color="quiet" />}
       </View>
-      <AppText type="detail" color="quiet" isCentered numberOfLines={1}>
-        {caption}
-      </AppText>
+      {caption && (
+        <AppText type="detail" color="quiet" isCentered numberOfLines={1}>
+          {caption}
+        </AppText>
+      )}
     </View>
   );
 }

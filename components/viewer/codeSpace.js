@@ -3,20 +3,24 @@ import { SPACE } from '../../constants/sizes';
 import { MAX_FONT_SCALE, TYPE } from '../../constants/typography';
 
 const NOTE_HEIGHT = 128;
-// Text gives way, and scrolls, before a code gets less than this.
-const MIN_CODE_HEIGHT = 160;
+const LARGE_TEXT = 1.5;
+// Text gives way, and scrolls, before a code gets less of the page than this.
+const MIN_CODE_SHARE = 0.45;
 
 const scaled = (height, fontScale) => Math.ceil(height * Math.min(fontScale, MAX_FONT_SCALE));
 
-// Always room for two lines, so that the code stays put from one page to the next.
-export function titleHeight(fontScale) {
-  return scaled(2 * TYPE.codeTitle.lineHeight, fontScale);
+// Every title gets the same room, so that the code stays put from one page to the next.
+export function titleSpace(fontScale) {
+  const lines = fontScale > LARGE_TEXT ? 1 : 2;
+  return { lines, height: scaled(lines * TYPE.codeTitle.lineHeight, fontScale) };
 }
 
 // What is left of a page for the code, after its title and whatever goes underneath.
 export function codeSpace(page, { code, hasNote, fontScale }) {
-  const digitsHeight = scaled(TYPE.payloadMedium.lineHeight, fontScale) + SPACE.tight;
-  const below = (FORMATS[code.format].isLinear ? digitsHeight : 0) + (hasNote ? NOTE_HEIGHT : 0);
-  const height = page.height - titleHeight(fontScale) - below;
-  return { width: page.width, height: Math.max(MIN_CODE_HEIGHT, height) };
+  const digitsHeight = FORMATS[code.format].isLinear
+    ? TYPE.payloadMedium.lineHeight + SPACE.tight
+    : 0;
+  const below = scaled(digitsHeight + (hasNote ? NOTE_HEIGHT : 0), fontScale);
+  const height = page.height - titleSpace(fontScale).height - below;
+  return { width: page.width, height: Math.max(Math.round(page.height * MIN_CODE_SHARE), height) };
 }

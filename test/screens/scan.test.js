@@ -133,7 +133,7 @@ describe('a code without a check digit', () => {
     expect(field('Title')).toHaveDisplayValue('12345678');
   });
 
-  test('is not what a valid ITF-14 is', async () => {
+  test('does not hold up a valid ITF-14, which has one', async () => {
     await openScanner();
 
     await showCamera({ format: 'itf14', payload: '10012345678902' });

@@ -66,7 +66,7 @@ function detailsFor({ change, newId, name, first, second, flag }, scrapbook) {
     addScenes: { storyId: story.id, codeIds: [code.id, pick('codes', second).id] },
     writeNote: { id: scene.id, note: name },
     deleteScene: scene,
-    restoreScene: BOOK.scenes[first % BOOK.scenes.length],
+    restoreScenes: { scenes: BOOK.scenes.slice(first % BOOK.scenes.length) },
     addStory: { id: newId, name },
     renameStory: { id: story.id, name },
     deleteStory: story,

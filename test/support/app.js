@@ -3,7 +3,6 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { AccessibilityInfo, Dimensions } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DeviceContext } from '../../contexts/DeviceContext';
 import { buildScrapbook } from '../../dev/samples/buildScrapbook';
 import { cameraEvent } from '../fakes/fakeCamera';
@@ -27,13 +26,9 @@ export async function launch({ route = '/', camera, documents, beforeRead, ...ou
   Dimensions.set({ window: WINDOW, screen: WINDOW });
   phone = createFakePhone({ camera, documents: documents ?? buildScrapbook(outline) });
   phone.storage.beforeRead = beforeRead;
-  const wrapper = ({ children }) => (
-    <SafeAreaProvider initialMetrics={SAFE_AREA}>
-      <DeviceContext value={phone}>{children}</DeviceContext>
-    </SafeAreaProvider>
-  );
+  const wrapper = ({ children }) => <DeviceContext value={phone}>{children}</DeviceContext>;
   app = await renderRouter('./app', { initialUrl: route, wrapper });
-  await wait();
+  await fire(screen.root, 'insetsChange', { nativeEvent: SAFE_AREA });
   return phone;
 }
 
