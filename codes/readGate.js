@@ -1,6 +1,6 @@
 import { isSameCode } from './readScan';
 
-export const DEBOUNCE_MS = 1500;
+const DEBOUNCE_MS = 1500;
 
 function isValidItf14(digits) {
   const sum = Array.from(digits).reduce(

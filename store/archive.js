@@ -6,7 +6,7 @@ import { setAside } from './setAside';
 import { isOrphanScene } from './tidy';
 
 // Android writes a value of over 2 MB, and then cannot read it.
-export const MAX_DOCUMENT_BYTES = 1_900_000;
+const MAX_DOCUMENT_BYTES = 1_900_000;
 
 function refuseOvergrowth({ key, text, previous }) {
   const size = utf8Bytes(text).length;

@@ -2,6 +2,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { checkTyped, TYPED_LIMITS } from '../../codes/checkTyped';
 import { formatLabel } from '../../codes/formats';
 import { payloadLength } from '../../codes/payload';
+import { HEIGHT } from '../../constants/sizes';
 import { TYPE } from '../../constants/typography';
 import { TEXT } from '../../locales/en';
 import { TextField } from '../forms/TextField';
@@ -31,7 +32,7 @@ export function PayloadField({ code, onChange }) {
       counter={TEXT.counter(payloadLength(payload), TYPED_LIMITS[format])}
       error={problem && TEXT.generate.errors[problem.cause](problem, formatLabel(code))}
       errorDetail={problem?.character && TEXT.generate.culprit(problem.character)}
-      style={styles.input}
+      style={[styles.input, problem && styles.makesRoomForError]}
       {...VERBATIM}
     />
   );
@@ -39,4 +40,5 @@ export function PayloadField({ code, onChange }) {
 
 const styles = StyleSheet.create({
   input: { minHeight: 84, maxHeight: 124, fontFamily: TYPE.payload.fontFamily },
+  makesRoomForError: { minHeight: HEIGHT.field },
 });

@@ -1,6 +1,7 @@
 import { refuse } from '../fakes/fakeStorage';
 import { button, launch, restart, tap, text } from '../support/app';
 import { readShownCode } from '../support/shownCode';
+import { silenceWarnings } from '../support/store';
 
 test('categories and stories show while there are no codes', async () => {
   await launch({ categories: { Cards: [] }, stories: { Trip: [] } });
@@ -53,6 +54,15 @@ describe('storage that cannot be read', () => {
 
     expect(text("Couldn't open your scrapbook")).toBeOnTheScreen();
     expect(button('Quick Scan')).toBeNull();
+  });
+
+  test('is not written to', async () => {
+    const documents = { categories: 'damaged' };
+    silenceWarnings();
+
+    const phone = await launch({ documents, beforeRead });
+
+    expect(phone.storage.disk).toEqual(documents);
   });
 
   test('opens whole on Retry', async () => {

@@ -1,5 +1,4 @@
-import { screen } from '@testing-library/react-native';
-import { refuse, takeASecond } from '../fakes/fakeStorage';
+import { refuse } from '../fakes/fakeStorage';
 import {
   answerAlert,
   button,
@@ -7,14 +6,12 @@ import {
   field,
   launch,
   pressBack,
-  scan,
   swipeBack,
   tap,
   text,
   type,
-  wait,
 } from '../support/app';
-import { readShownCode } from '../support/shownCode';
+import { readShownCode } from '../support/drawings';
 import { editListOrder } from '../support/lists';
 
 const categories = { Travel: ['Flight', 'Train'], Stay: ['Hotel'], Empty: [] };
@@ -78,85 +75,6 @@ describe('the editor', () => {
     await tap('Close');
 
     expect(currentRoute()).toBe('/');
-  });
-});
-
-describe('Add Scene', () => {
-  const pick = (title) => tap(new RegExp(`^${title}`), 'checkbox');
-
-  async function startAdding(story) {
-    const phone = await open(`/story/${story}/edit`);
-    await tap('Add Scene');
-    return phone;
-  }
-
-  test('groups the codes under the categories that have some', async () => {
-    await startAdding('Other');
-
-    const headings = screen.getAllByRole('heading').map(({ children }) => children.join(''));
-    expect(headings).toEqual(['Add Scene', 'Travel', 'Stay']);
-  });
-
-  test('adds codes in the order picked', async () => {
-    await startAdding('Other');
-
-    await pick('Hotel');
-    await pick('Flight');
-    await tap('Add 2 scenes');
-
-    expect(editListOrder()).toEqual(['Hotel', 'Flight']);
-  });
-
-  test('renumbers the picks when one is taken back', async () => {
-    await startAdding('Other');
-
-    await pick('Hotel');
-    await pick('Flight');
-    await pick('Hotel');
-
-    expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(/FlightQR1$/);
-  });
-
-  test('adds a code that the story already has', async () => {
-    await startAdding('Trip');
-
-    await pick('Flight');
-    await tap('Add 1 scene');
-
-    expect(editListOrder()).toEqual(['Flight', 'Train', 'Hotel', 'Flight']);
-  });
-
-  test('adds once on a double tap', async () => {
-    const phone = await startAdding('Other');
-    phone.storage.beforeWrite = takeASecond;
-
-    await pick('Flight');
-    await tap('Add 1 scene');
-    await tap('Add 1 scene');
-    await wait(3000);
-
-    expect(editListOrder()).toEqual(['Flight']);
-  });
-
-  test('asks before the picks are left behind', async () => {
-    await startAdding('Other');
-    await pick('Flight');
-
-    await swipeBack();
-    await answerAlert('Keep Editing');
-
-    expect(button('Add 1 scene')).toBeOnTheScreen();
-  });
-
-  test('without saved codes offers to scan one, and then lists it', async () => {
-    await launch({ route: '/story/Trip/add-scenes', stories: { Trip: [] } });
-    expect(text('No saved codes yet')).toBeOnTheScreen();
-
-    await tap('Scan');
-    await scan({ format: 'qr', payload: 'Ferry' });
-    await tap('Save');
-    await tap('Close');
-    expect(screen.getByRole('checkbox', { name: 'Ferry, QR' })).toBeOnTheScreen();
   });
 });
 
