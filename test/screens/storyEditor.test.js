@@ -11,7 +11,7 @@ import {
   text,
   type,
 } from '../support/app';
-import { readShownCode } from '../support/drawings';
+import { readShownCode } from '../support/shownCode';
 import { editListOrder } from '../support/lists';
 
 const categories = { Travel: ['Flight', 'Train'], Stay: ['Hotel'], Empty: [] };
