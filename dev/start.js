@@ -9,8 +9,11 @@ const env = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_NO_TYPESCRIPT_SETUP: '1',
   EXPO_OFFLINE: '1',
+  // Otherwise Expo downloads a desktop debugger, which needs a network and a display.
+  EXPO_UNSTABLE_HEADLESS: '1',
+  // Metro's progress bar calls Promise.withResolvers, which Node 20 lacks.
+  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --require promise.withresolvers/auto`,
 };
-const headless = { ...env, EXPO_UNSTABLE_HEADLESS: '1' };
 
 console.log(`
 Stubbook
@@ -24,13 +27,13 @@ const servers = [
   {
     name: 'phone',
     command: `expo start --port ${PHONE_PORT} ${process.argv.slice(2).join(' ')}`,
-    env: process.stdout.isTTY ? env : headless,
+    env,
     raw: true,
   },
   {
     name: 'preview',
     command: `expo start dev --web --localhost --port ${PREVIEW_PORT}`,
-    env: headless,
+    env,
   },
 ];
 
