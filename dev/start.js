@@ -9,11 +9,11 @@ const env = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_NO_TYPESCRIPT_SETUP: '1',
   EXPO_OFFLINE: '1',
-  // Otherwise Expo downloads a desktop debugger, which needs a network and a display.
-  EXPO_UNSTABLE_HEADLESS: '1',
   // Metro's progress bar calls Promise.withResolvers, which Node 20 lacks.
   NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --require promise.withresolvers/auto`,
 };
+// Headless Expo needs no display, but it also prints no QR code and takes no keys.
+const headless = { ...env, EXPO_UNSTABLE_HEADLESS: '1' };
 
 console.log(`
 Stubbook
@@ -27,13 +27,13 @@ const servers = [
   {
     name: 'phone',
     command: `expo start --port ${PHONE_PORT} ${process.argv.slice(2).join(' ')}`,
-    env,
+    env: process.stdout.isTTY ? env : headless,
     raw: true,
   },
   {
     name: 'preview',
     command: `expo start dev --web --localhost --port ${PREVIEW_PORT}`,
-    env,
+    env: headless,
   },
 ];
 
