@@ -41,9 +41,7 @@ function SaveForm({ draft }) {
   // must not turn up as its own duplicate.
   const [scrapbook] = useState(useScrapbook(wholeScrapbook));
   const [defaultValues] = useState(() => suggestValues(draft, scrapbook));
-  const [duplicate] = useState(() =>
-    scrapbook.codes.find(({ payload }) => payload === draft.payload),
-  );
+  const duplicate = scrapbook.codes.find(({ payload }) => payload === draft.payload);
   const [isWheelOpen, setWheelOpen] = useState(false);
 
   const { control, handleSubmit, formState } = useForm({ mode: 'onChange', defaultValues });

@@ -18,9 +18,9 @@ function refuseOvergrowth({ key, text, previous }) {
 // The scrapbook as it is on disk. It is read once and then tracked, because after a failed write
 // iOS reads back the value that never reached the disk.
 export async function openArchive(storage) {
-  const { documents, unreadable, absent } = await readDocuments(storage);
+  const { documents, unreadable, hasVersion } = await readDocuments(storage);
   let stored = documents;
-  let hasVersion = !absent.includes('appState');
+  let needsVersion = !hasVersion;
 
   // These scenes are hidden, so the next write would erase their notes.
   const orphans = stored.scenes.filter((scene) => isOrphanScene(stored, scene));
@@ -57,8 +57,8 @@ export async function openArchive(storage) {
       }));
       if (!removesRecords(stored, scrapbook)) writes.forEach(refuseOvergrowth);
 
-      if (!hasVersion) await write({ key: 'appState', value: stored.appState });
-      hasVersion = true;
+      if (needsVersion) await write({ key: 'appState', value: stored.appState });
+      needsVersion = false;
       await writeAllOrPutBack(writes);
     },
   };

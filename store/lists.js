@@ -1,15 +1,9 @@
+import { oncePerObject } from './oncePerObject';
 import { PARENT_FIELDS } from './records';
 
-// Lists are never mutated, so whatever is derived from one holds for as long as the list lives.
-export function oncePerList(derive) {
-  const results = new WeakMap();
-  return (records) => {
-    if (!results.has(records)) results.set(records, derive(records));
-    return results.get(records);
-  };
-}
-
-export const byId = oncePerList((records) => new Map(records.map((record) => [record.id, record])));
+export const byId = oncePerObject(
+  (records) => new Map(records.map((record) => [record.id, record])),
+);
 
 // Like filter, but a list that loses nothing stays the same list, and so is not written again.
 export function keep(records, isWanted) {

@@ -33,7 +33,7 @@ function parseCollection(key, text) {
 export async function readDocuments(storage) {
   const documents = {};
   const unreadable = {};
-  const absent = [];
+  let hasVersion = false;
 
   // The version comes first: newer data is not ours to judge.
   for (const key of ['appState', ...COLLECTIONS]) {
@@ -41,11 +41,11 @@ export async function readDocuments(storage) {
     const parsed = key === 'appState' ? parseAppState(text) : parseCollection(key, text);
     documents[key] = parsed.value;
     unreadable[key] = parsed.unreadable;
-    if (text === null) absent.push(key);
+    if (key === 'appState') hasVersion = text !== null;
     // The text itself stays out of the log, since it may hold a password.
     if (parsed.unreadable.length > 0) {
       console.warn(`Skipped ${parsed.unreadable.length} unreadable item(s) in ${key}`);
     }
   }
-  return { documents, unreadable, absent };
+  return { documents, unreadable, hasVersion };
 }

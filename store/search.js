@@ -1,14 +1,10 @@
 import deburr from 'lodash.deburr';
+import { oncePerObject } from './oncePerObject';
 import { codesIn } from './selectors';
 
 const fold = (text) => deburr(text.normalize('NFD')).toUpperCase();
 
-const foldedCodes = new WeakMap();
-
-function searchableText(code) {
-  if (!foldedCodes.has(code)) foldedCodes.set(code, fold(`${code.title}\n${code.payload}`));
-  return foldedCodes.get(code);
-}
+const searchableText = oncePerObject((code) => fold(`${code.title}\n${code.payload}`));
 
 // The codes that have every word of the query in their title, payload or category name.
 export function searchCodes(scrapbook, query) {

@@ -1,10 +1,11 @@
-import { byId, oncePerList } from './lists';
+import { byId } from './lists';
+import { oncePerObject } from './oncePerObject';
 
 // Each selector returns the same object until its collection changes, so screens can subscribe.
 const NONE = [];
 
 function groupBy(field) {
-  return oncePerList((records) => {
+  return oncePerObject((records) => {
     const groups = new Map();
     for (const record of records) {
       if (!groups.has(record[field])) groups.set(record[field], []);
@@ -16,7 +17,7 @@ function groupBy(field) {
 
 const byCategory = groupBy('categoryId');
 const byStory = groupBy('storyId');
-const pinnedByTitle = oncePerList((codes) =>
+const pinnedByTitle = oncePerObject((codes) =>
   codes.filter((code) => code.pinned).sort((a, b) => a.title.localeCompare(b.title)),
 );
 

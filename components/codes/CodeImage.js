@@ -2,20 +2,16 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { G, parse, Svg } from 'react-native-svg';
 import { WHITE } from '../../constants/colors';
+import { oncePerObject } from '../../store/oncePerObject';
 
 // Parsing a large drawing is not free either, so that too happens once.
-const parsed = new WeakMap();
-
-function parseOnce(drawing) {
-  if (!parsed.has(drawing)) {
-    const { props, children } = parse(drawing.svg);
-    const [, , viewBoxWidth] = props.viewBox.split(' ');
-    // The ground is sized in percent of the viewBox, which CodeImage does without.
-    const [, ...shapes] = children;
-    parsed.set(drawing, { shapes, unitsPerModule: viewBoxWidth / drawing.width });
-  }
-  return parsed.get(drawing);
-}
+const parseOnce = oncePerObject((drawing) => {
+  const { props, children } = parse(drawing.svg);
+  const [, , viewBoxWidth] = props.viewBox.split(' ');
+  // The ground is sized in percent of the viewBox, which CodeImage does without.
+  const [, ...shapes] = children;
+  return { shapes, unitsPerModule: viewBoxWidth / drawing.width };
+});
 
 // Scales by a transform, not a viewBox: react-native-svg cuts its size down to whole points, so
 // a viewBox would put the modules between pixels. A turned view could land between them too.
