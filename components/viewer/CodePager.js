@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDrawing } from '../../hooks/useDrawing';
 import { usePagerWindow } from '../../hooks/usePagerWindow';
@@ -20,25 +20,20 @@ export function CodePager({ pages, index, isSmall, onIndexChange }) {
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
       {windowPages.map((page, place) => (
-        <PagerSlot
+        <View
           key={page.id}
-          page={size && Math.abs(place - position) <= 1 ? page : null}
-          isCurrent={place === position}
-          size={size}
-          isSmall={isSmall}
-        />
+          collapsable={false}
+          aria-hidden={place !== position}
+          style={styles.slot}
+        >
+          {size && Math.abs(place - position) <= 1 && (
+            <DrawnPage page={page} isCurrent={place === position} size={size} isSmall={isSmall} />
+          )}
+        </View>
       ))}
     </ControlledPager>
   );
 }
-
-const PagerSlot = memo(function PagerSlot({ page, isCurrent, size, isSmall }) {
-  return (
-    <View collapsable={false} aria-hidden={!isCurrent} style={styles.slot}>
-      {page && <DrawnPage page={page} isCurrent={isCurrent} size={size} isSmall={isSmall} />}
-    </View>
-  );
-});
 
 // Kept apart from CodePage, so that becoming current does not render a drawn page again.
 function DrawnPage({ page, isCurrent, ...props }) {

@@ -28,7 +28,7 @@ export function CodeShow({
   const isFocused = useIsFocused();
   useBrightScreen();
 
-  // Coming from Search, the keyboard would stay up over the code.
+  // Coming from Search, the keyboard is still up, and would take the code's room.
   useEffect(() => {
     Keyboard.dismiss();
   }, []);

@@ -1,7 +1,20 @@
-import { Children, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
-import { View } from 'react-native';
+import {
+  Children,
+  cloneElement,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
 
 const PAGE_SIZE = { width: 390, height: 630 };
+
+// The real pager wraps and restyles every child on each render, which the benchmark must pay for.
+function wrapPage(child) {
+  const style = [child.props.style, StyleSheet.absoluteFill];
+  return <View>{cloneElement(child, { style })}</View>;
+}
 
 // Like the real pager, it mounts every child, reads `initialPage` once, reports each page that it
 // arrives on and stops at both ends.
@@ -31,7 +44,7 @@ export function FakePager({ ref, initialPage, children, ...handlers }) {
 
   return (
     <View testID="pager" position={position} onSwipe={onSwipe} onSettle={onSettle}>
-      {children}
+      {Children.map(children, wrapPage)}
     </View>
   );
 }
