@@ -55,5 +55,6 @@ module.exports = {
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: ACCENT },
     ],
     './plugins/withoutForcedDark',
+    './plugins/withoutMirroring',
   ],
 };

@@ -3,15 +3,16 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
 // What each of the app's folders may import from the others.
-const BASICS = ['codes', 'store', 'constants', 'locales'];
+const BASICS = ['codes', 'store', 'text', 'constants', 'locales'];
 const MAY_IMPORT = {
   app: ['screens', 'components', 'contexts'],
   screens: ['components', 'hooks', 'contexts', ...BASICS],
   components: ['hooks', 'contexts', ...BASICS],
   hooks: ['contexts', ...BASICS],
   contexts: BASICS,
-  store: ['codes'],
-  codes: [],
+  store: ['codes', 'text', 'locales'],
+  codes: ['text', 'locales'],
+  text: [],
   constants: [],
   locales: [],
   services: [],

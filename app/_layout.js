@@ -1,6 +1,8 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useDevice } from '../contexts/DeviceContext';
 import { DraftProvider } from '../contexts/DraftContext';
 import { ScrapbookProvider } from '../contexts/ScrapbookContext';
+import { TapGuardProvider } from '../contexts/TapGuardContext';
 import { ToastProvider } from '../contexts/ToastContext';
 import { ScreenStack } from '../screens/ScreenStack';
 
@@ -10,15 +12,21 @@ export { ErrorScreen as ErrorBoundary } from '../screens/ErrorScreen';
 export const unstable_settings = { anchor: 'index' };
 
 export default function RootLayout() {
+  const { Host } = useDevice();
+
   return (
     <GestureHandlerRootView>
-      <ScrapbookProvider>
-        <DraftProvider>
-          <ToastProvider>
-            <ScreenStack />
-          </ToastProvider>
-        </DraftProvider>
-      </ScrapbookProvider>
+      <Host>
+        <ScrapbookProvider>
+          <DraftProvider>
+            <ToastProvider>
+              <TapGuardProvider>
+                <ScreenStack />
+              </TapGuardProvider>
+            </ToastProvider>
+          </DraftProvider>
+        </ScrapbookProvider>
+      </Host>
     </GestureHandlerRootView>
   );
 }

@@ -1,5 +1,5 @@
+import { utf8Bytes } from '../text/characters';
 import { MAX_PAYLOAD_LENGTH, payloadLength, wasBinary } from './payload';
-import { utf8Bytes } from './text';
 
 export const TYPED_LIMITS = { qr: MAX_PAYLOAD_LENGTH, code128: 80 };
 

@@ -12,6 +12,9 @@ const recent = new LRUCache({
   sizeCalculation: ({ drawing }, key) => key.length + (drawing?.svg.length ?? 0),
 });
 
+const listeners = new Set();
+const WAITING = { status: 'waiting', drawing: null };
+
 const keyOf = ({ format, payload }) => `${format}:${payload}`;
 
 // bwip-js draws a PDF417 past the standard's limit, but nothing can read it.
@@ -45,15 +48,21 @@ function encodeOrRefuse(code) {
 // Returns `{ svg, width, height }`, sized in modules with the quiet zone, or null when the code
 // cannot be redrawn truthfully.
 export function drawCode(code) {
-  const remembered = recallDrawing(code);
-  if (remembered !== undefined) return remembered;
+  const remembered = recent.get(keyOf(code));
+  if (remembered) return remembered.drawing;
 
   const drawing = encodeOrRefuse(code);
-  recent.set(keyOf(code), { drawing });
+  recent.set(keyOf(code), { status: drawing ? 'drawn' : 'refused', drawing });
+  listeners.forEach((listener) => listener());
   return drawing;
 }
 
-// What drawCode would return, without encoding: undefined when it is not remembered.
-export function recallDrawing(code) {
-  return recent.get(keyOf(code))?.drawing;
+// What is known of a code's drawing, without encoding it.
+export function recallRedraw(code) {
+  return recent.get(keyOf(code)) ?? WAITING;
+}
+
+export function onRedraw(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }

@@ -8,9 +8,9 @@ let timer = null;
 
 function drawNext() {
   const { code, onDrawn } = waiting.shift();
-  drawCode(code);
+  const drawing = drawCode(code);
   restartTimer();
-  onDrawn();
+  onDrawn?.(drawing);
 }
 
 function restartTimer() {
@@ -19,7 +19,7 @@ function restartTimer() {
 }
 
 // Draws codes one at a time, after the screen has appeared. Returns a function that cancels.
-export function queueDrawing(code, { isUrgent, onDrawn }) {
+export function queueDrawing(code, { isUrgent, onDrawn } = {}) {
   const job = { code, onDrawn };
   waiting = isUrgent ? [job, ...waiting] : [...waiting, job];
   restartTimer();

@@ -1,8 +1,8 @@
+import { utf8Bytes } from '../text/characters';
 import { dataMatrixCodewords } from './dataMatrixBytes';
 import { FORMATS } from './formats';
 import { fitsLatin1, misleadsReaders } from './latin1';
 import { GS, isGs1, wasBinary } from './payload';
-import { utf8Bytes } from './text';
 
 const ASCII = /^[\u0000-\u007f]*$/;
 const PLAIN_CODE_39 = /^[0-9A-Z \-.$/+%]*$/;

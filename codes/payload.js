@@ -1,3 +1,4 @@
+import { utf8Bytes } from '../text/characters';
 import { FORMATS, SAVABLE_FORMATS } from './formats';
 
 export const GS = '\u001d';
@@ -9,6 +10,10 @@ const SECRET_SCHEMES = /^\s*(wifi|otpauth|otpauth-migration):/i;
 
 export function payloadLength(payload) {
   return Array.from(payload).length;
+}
+
+export function byteCount({ payload }) {
+  return utf8Bytes(payload).length;
 }
 
 export function isGs1({ format, payload }) {

@@ -1,6 +1,7 @@
 import { isSameCode } from './readScan';
 
 const DEBOUNCE_MS = 1500;
+const CODES_IN_VIEW = 6;
 
 function isValidItf14(digits) {
   const sum = Array.from(digits).reduce(
@@ -19,7 +20,8 @@ function needsSecondRead({ format, payload }) {
 // until it is reopened.
 export function createReadGate() {
   let isOpen = true;
-  let unconfirmed = null;
+  // Several such codes may be in view, and the camera reports them in turn.
+  let seenOnce = [];
   let accepted = null;
   let acceptedAt = -Infinity;
   let reopenedAt = -Infinity;
@@ -30,13 +32,13 @@ export function createReadGate() {
       const waitingSince = isSameCode(code, accepted) ? reopenedAt : acceptedAt;
       if (!isOpen || now - waitingSince < DEBOUNCE_MS) return false;
 
-      if (needsSecondRead(code) && !isSameCode(code, unconfirmed)) {
-        unconfirmed = code;
+      if (needsSecondRead(code) && !seenOnce.some((seen) => isSameCode(code, seen))) {
+        seenOnce = [code, ...seenOnce].slice(0, CODES_IN_VIEW);
         return false;
       }
 
       isOpen = false;
-      unconfirmed = null;
+      seenOnce = [];
       accepted = code;
       acceptedAt = now;
       return true;

@@ -1,6 +1,7 @@
+import { firstCharacters } from '../text/characters';
+import { toOneLine } from '../text/names';
 import { formatLabel } from './formats';
 import { holdsSecret, readableText } from './payload';
-import { firstCharacters, toOneLine } from './text';
 
 const SUGGESTED_LENGTH = 30;
 const WIFI_SCHEME = /^\s*WIFI:/i;

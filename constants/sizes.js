@@ -8,8 +8,7 @@ export const HEIGHT = {
   header: 56,
   row: 56,
   twoLineRow: 64,
-  pagerBar: 76,
-  smallestPreview: 96,
+  smallestPreview: 72,
   preview: 232,
 };
 

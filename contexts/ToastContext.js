@@ -14,8 +14,8 @@ export function ToastProvider({ children }) {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const needsTime = toast.action || toast.message.length > QUICK_READ_LENGTH;
-    const timer = setTimeout(() => setToast(null), needsTime ? LONG_MS : SHORT_MS);
+    const duration = toast.message.length > QUICK_READ_LENGTH ? LONG_MS : SHORT_MS;
+    const timer = setTimeout(() => setToast(null), duration);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -26,11 +26,15 @@ export function ToastProvider({ children }) {
   );
 }
 
-// Returns the toast's state setter: `{ message, action }` shows one, and null hides it.
 export function useToast() {
-  return use(SetToastContext);
+  const setToast = use(SetToastContext);
+  return {
+    show: (message) => setToast({ message }),
+    showFailure: (message) => setToast({ message, isFailure: true }),
+    hideFailure: () => setToast((toast) => (toast?.isFailure ? null : toast)),
+  };
 }
 
-export function useCurrentToast() {
-  return use(ToastContext);
+export function useToastMessage() {
+  return use(ToastContext)?.message;
 }

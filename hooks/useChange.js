@@ -7,22 +7,23 @@ import { DocumentFullError } from '../store/errors';
 // a failure.
 export function useChange() {
   const commit = useScrapbookStore((state) => state.commit);
-  const showToast = useToast();
+  const toast = useToast();
 
   return async (change, details) => {
     try {
       await commit(change, details);
+      toast.hideFailure();
       return true;
     } catch (error) {
       const isFull = error instanceof DocumentFullError;
-      showToast({ message: isFull ? TEXT.failures.full(error.key) : TEXT.failures.write });
+      toast.showFailure(isFull ? TEXT.failures.full[error.key] : TEXT.failures.write);
       return false;
     }
   };
 }
 
-// For what the app remembers unasked, where a failure is not worth an interruption.
+// For what the app remembers unasked. The store logs a failure, which is not worth an interruption.
 export function useQuietChange() {
   const commit = useScrapbookStore((state) => state.commit);
-  return (change, details) => commit(change, details).catch(console.warn);
+  return (change, details) => commit(change, details).catch(() => {});
 }

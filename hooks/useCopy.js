@@ -5,11 +5,11 @@ import { TEXT } from '../locales/en';
 
 export function useCopy() {
   const { copyText } = useDevice();
-  const showToast = useToast();
+  const toast = useToast();
 
   return async (code) => {
     const options = { isSensitive: holdsSecret(code) };
     const isCopied = await copyText(readableText(code), options).catch(() => false);
-    showToast({ message: isCopied ? TEXT.scan.copied : TEXT.failures.copy });
+    toast.show(isCopied ? TEXT.scan.copied : TEXT.failures.copy);
   };
 }

@@ -1,20 +1,19 @@
-import { usePreventRemove } from 'expo-router';
+import { useIsFocused, usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { useConfirm } from './useConfirm';
 
-// Asks before the screen is left with edits. Call the returned function to leave after saving.
-export function useLeaveGuard(hasEdits) {
+// Asks before the screen is left with edits, and holds it while they are being saved. `saving`
+// is from `useSaving`.
+export function useLeaveGuard(hasEdits, { isSaving = false, isSaved = false } = {}) {
   const { confirmDiscard } = useConfirm();
-  const [isLifted, setLifted] = useState(false);
+  const [isDiscarded, setDiscarded] = useState(false);
+  // A screen under another is closed only by a save on that one, which takes its edits along.
+  const isFocused = useIsFocused();
+  const isGuarded = isFocused && (hasEdits || isSaving) && !isSaved && !isDiscarded;
 
-  const stopPreventing = usePreventRemove(hasEdits && !isLifted, async ({ repeat }) => {
-    if (!(await confirmDiscard())) return;
-    setLifted(true);
+  usePreventRemove(isGuarded, async ({ repeat }) => {
+    if (isSaving || !(await confirmDiscard())) return;
+    setDiscarded(true);
     repeat();
   });
-
-  return function liftGuard() {
-    setLifted(true);
-    stopPreventing();
-  };
 }

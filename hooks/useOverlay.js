@@ -1,16 +1,26 @@
-import { useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { MOTION_MS } from '../constants/motion';
 
-// A screen shows one sheet or dialog at a time. `open(Component, props)` replaces the current one,
-// and hands it an `onClose`.
-export function useOverlay({ onClose } = {}) {
+// A screen shows one sheet or dialog at a time, and hands this to `Screen`. `open(Component, props)`
+// replaces the current one. The component also gets `open`, and an `onClose` that closes only it.
+export function useOverlay() {
   const [current, setCurrent] = useState(null);
+  const lastIdRef = useRef(0);
 
-  function close() {
-    setCurrent(null);
-    onClose?.();
-  }
+  const open = useCallback((Component, props) => {
+    lastIdRef.current += 1;
+    const id = lastIdRef.current;
+    const close = () =>
+      setCurrent((shown) => (shown?.id === id ? { ...shown, isClosing: true } : shown));
+    setCurrent({ id, Component, props, close, isClosing: false });
+  }, []);
 
-  const overlay = current && <current.Component {...current.props} onClose={close} />;
-  const open = (Component, props) => setCurrent({ Component, props });
-  return [overlay, open];
+  const isClosing = Boolean(current?.isClosing);
+  useEffect(() => {
+    if (!isClosing) return;
+    const timer = setTimeout(() => setCurrent(null), MOTION_MS);
+    return () => clearTimeout(timer);
+  }, [isClosing]);
+
+  return { current, isOpen: current !== null && !isClosing, open };
 }

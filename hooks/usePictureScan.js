@@ -23,7 +23,7 @@ async function readPicture(pictures, uri) {
 
 export function usePictureScan(onCodes) {
   const { pictures } = useDevice();
-  const showToast = useToast();
+  const toast = useToast();
   const [isBusy, setBusy] = useState(false);
 
   async function choose() {
@@ -33,9 +33,9 @@ export function usePictureScan(onCodes) {
       if (!uri) return;
       const codes = await readPicture(pictures, uri);
       if (codes.length > 0) onCodes(codes);
-      else showToast({ message: NO_CODE });
+      else toast.show(NO_CODE);
     } catch {
-      showToast({ message: TEXT.scan.pictureFailed });
+      toast.show(TEXT.scan.pictureFailed);
     } finally {
       setBusy(false);
     }

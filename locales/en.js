@@ -2,6 +2,12 @@ const number = new Intl.NumberFormat('en').format;
 const count = (value, noun) => `${number(value)} ${noun}${value === 1 ? '' : 's'}`;
 const codes = (value) => count(value, 'code');
 const scenes = (value) => count(value, 'scene');
+const date = (moment) =>
+  new Date(moment).toLocaleDateString(undefined, {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+  });
 
 const INVISIBLE_CHARACTERS = { '\n': 'a line break', '\r': 'a line break', '\t': 'a tab' };
 
@@ -24,6 +30,7 @@ export const TEXT = {
     rename: 'Rename',
     retry: 'Retry',
     save: 'Save',
+    saving: 'Saving…',
     scan: 'Scan',
     undo: 'Undo',
     deleteNamed: (name) => `Delete ${name}`,
@@ -35,21 +42,41 @@ export const TEXT = {
     crash: { title: 'Something went wrong', hint: 'Your saved codes are untouched.' },
     unreadable: {
       title: "Couldn't open your scrapbook",
-      hint: "The phone's storage couldn't be read. Nothing has been changed.",
+      hint:
+        "The phone's storage couldn't be read. Nothing has been changed. " +
+        "If Retry doesn't help, close Stubbook and open it again.",
     },
     newer: {
       title: 'Update Stubbook to open this scrapbook',
       hint: 'A newer version saved it. Nothing has been changed.',
     },
     write: "Couldn't save — try again",
-    full: (key) => `Storage for ${key} is full — delete some to make room`,
+    full: {
+      categories: 'There is no room for more categories — delete some first',
+      codes: 'There is no room for more codes — delete some first',
+      scenes: 'There is no room for more scenes or notes — delete an old story first',
+      stories: 'There is no room for more stories — delete some first',
+    },
     copy: "Couldn't copy — try again",
   },
 
+  recovery: {
+    category: 'Recovered',
+    untitled: 'Untitled code',
+    restored: 'Your scrapbook was restored',
+    restoredHint: "The phone's storage lost some of it, so Stubbook used its spare copy.",
+    unreadable: (value) => `${count(value, 'item')} couldn't be read`,
+    unreadableHint: "The phone's storage was damaged. Check that your tickets are all here.",
+    restoredOthers: "The rest was restored from Stubbook's spare copy.",
+  },
+
   fields: {
-    name: { label: 'Name', missing: 'Enter a name.' },
-    title: { label: 'Title', missing: 'Enter a title.' },
-    note: { label: 'Note' },
+    name: 'Name',
+    noName: 'Enter a name.',
+    title: 'Title',
+    noTitle: 'Enter a title.',
+    note: 'Note',
+    tooManyMarks: 'This has too many accents or hidden characters to store.',
     tooLong: (excess, limit) => `${count(excess, 'character')} over the limit of ${limit}.`,
   },
 
@@ -62,6 +89,7 @@ export const TEXT = {
 
   lists: {
     reorder: (name) => `Reorder ${name}`,
+    scrollForMore: 'Scroll for more',
     moveUp: 'Move up',
     moveDown: 'Move down',
     moved: (name, place, total) => `${name} is now ${place} of ${total}`,
@@ -157,9 +185,12 @@ export const TEXT = {
       "Stubbook can't draw this code exactly. Keep the original; only its text is saved.",
     useOriginal: 'Show the original, or this text.',
     tooLargeForScreen: 'This code is too long for this screen. Show the original, or this text.',
+    needsFullScreen: 'This code is so long that it needs the whole screen.',
+    fullScreen: 'Show Full Screen',
+    exitFullScreen: 'Exit full screen',
     details: 'Details',
     origins: { scanned: 'Scanned', generated: 'Generated' },
-    origin: (origin, date) => `${origin} on ${date}`,
+    origin: (origin, moment) => (moment ? `${origin} on ${date(moment)}` : origin),
     pin: 'Pin to Home',
     unpin: 'Unpin from Home',
     pinned: 'Pinned to Home',
@@ -191,6 +222,7 @@ export const TEXT = {
     noneHint: 'A category keeps related codes together, to swipe through.',
     empty: 'No codes in this category.',
     exists: (name) => `You already have “${name}”.`,
+    created: (name) => `“${name}” added at the end of your categories`,
     sameCategory: 'Choose a different category.',
     holds: (codeCount) => `It holds ${codes(codeCount)}.`,
     moveCodes: (codeCount) => `Move ${codes(codeCount)} to another category`,
@@ -229,7 +261,9 @@ export const TEXT = {
     addNote: 'Add a note',
     notePlaceholder: 'Gate, seat, time, what to say…',
     label: (place, title, note) => [`Scene ${place}: ${title}`, note].filter(Boolean).join('. '),
-    deleted: (value) => `${scenes(value)} deleted`,
+    deleted: (title) => `Deleted ${title}`,
+    canUndo: (title) => `Deleted ${title}. Undo is available.`,
+    restored: (title) => `Restored ${title}`,
     previous: 'Previous scene',
     next: 'Next scene',
     upNext: (title) => `Next: ${title}`,

@@ -13,7 +13,7 @@ import { ScanButton } from '../components/scan/ScanButton';
 import { useScrapbook } from '../contexts/ScrapbookContext';
 import { useChange } from '../hooks/useChange';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
-import { useSubmitOnce } from '../hooks/useSubmitOnce';
+import { useSaving } from '../hooks/useSaving';
 import { TEXT } from '../locales/en';
 import { addScenes } from '../store/changes/scenes';
 import { codesIn, findStory, scenesIn, wholeScrapbook } from '../store/selectors';
@@ -24,14 +24,12 @@ export function AddScenesScreen() {
   const save = useChange();
   const scrapbook = useScrapbook(wholeScrapbook);
   const [codeIds, setCodeIds] = useState([]);
-  const liftGuard = useLeaveGuard(codeIds.length > 0);
+  const saving = useSaving();
+  useLeaveGuard(codeIds.length > 0, saving);
 
-  const addPicked = useSubmitOnce(async () => {
-    if (!(await save(addScenes, { storyId, codeIds }))) return false;
-    liftGuard();
-    router.back();
-    return true;
-  });
+  async function addPicked() {
+    if (await saving.run(() => save(addScenes, { storyId, codeIds }))) router.back();
+  }
 
   if (!findStory(scrapbook, storyId)) return <GoHome />;
 
@@ -75,12 +73,13 @@ export function AddScenesScreen() {
     <Button
       title={TEXT.scene.addPicked(codeIds.length)}
       disabled={codeIds.length === 0}
+      isSaving={saving.isSaving}
       onPress={addPicked}
     />
   );
 
   return (
-    <Screen header={header} footer={addButton}>
+    <Screen header={header} footer={addButton} isSaving={saving.isSaving}>
       <GroupedList sections={sections} />
     </Screen>
   );

@@ -8,7 +8,6 @@ import { GoHome } from '../components/frame/GoHome';
 import { Header } from '../components/frame/Header';
 import { Screen } from '../components/frame/Screen';
 import { EditList } from '../components/lists/EditList';
-import { GroupedList } from '../components/lists/GroupedList';
 import { ScanButton } from '../components/scan/ScanButton';
 import { useScrapbook } from '../contexts/ScrapbookContext';
 import { useOverlay } from '../hooks/useOverlay';
@@ -20,10 +19,12 @@ export function CategoryScreen() {
   const category = useScrapbook(findCategory, id);
   const codes = useScrapbook(codesIn, id);
   const [isEditing, setEditing] = useState(false);
-  const [overlay, open] = useOverlay();
+  const overlay = useOverlay();
+  const hasCodes = codes.length > 0;
+  if (isEditing && !hasCodes) setEditing(false);
   if (!category) return <GoHome />;
 
-  const hasCodes = codes.length > 0;
+  const showOptions = (code) => overlay.open(CodeOptions, { code });
   const editButton = hasCodes && (
     <Button
       kind="plain"
@@ -34,35 +35,32 @@ export function CategoryScreen() {
 
   return (
     <Screen header={<Header title={category.name}>{editButton}</Header>} overlay={overlay}>
-      {!hasCodes && (
+      {hasCodes ? (
+        <EditList
+          collection="codes"
+          records={codes}
+          isEditing={isEditing}
+          nameOf={(code) => code.title}
+          renderRow={(code) =>
+            isEditing ? (
+              <CodeRow code={code} trailing={null} onPress={() => showOptions(code)} />
+            ) : (
+              <CodeRow code={code} />
+            )
+          }
+          actionsFor={(code) => [
+            {
+              icon: 'ellipsis-horizontal',
+              label: TEXT.code.options(code.title),
+              onPress: () => showOptions(code),
+            },
+          ]}
+        />
+      ) : (
         <EmptyState icon="folder-open-outline" title={TEXT.categories.empty}>
           <ScanButton categoryId={id} />
         </EmptyState>
       )}
-      {hasCodes && !isEditing && (
-        <GroupedList sections={[{ data: codes, renderRow: (code) => <CodeRow code={code} /> }]} />
-      )}
-      {hasCodes && isEditing && (
-        <EditCodes codes={codes} onOptions={(code) => open(CodeOptions, { code })} />
-      )}
     </Screen>
-  );
-}
-
-function EditCodes({ codes, onOptions }) {
-  const optionsAction = (code) => ({
-    icon: 'ellipsis-horizontal',
-    label: TEXT.code.options(code.title),
-    onPress: () => onOptions(code),
-  });
-
-  return (
-    <EditList
-      collection="codes"
-      records={codes}
-      nameOf={(code) => code.title}
-      renderRow={(code) => <CodeRow code={code} trailing={null} onPress={() => onOptions(code)} />}
-      actionsFor={(code) => [optionsAction(code)]}
-    />
   );
 }

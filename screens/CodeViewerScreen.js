@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { CodeDetailsSheet } from '../components/codes/CodeDetailsSheet';
 import { GoHome } from '../components/frame/GoHome';
-import { CodeShow } from '../components/viewer/CodeShow';
+import { CodePresenter } from '../components/viewer/CodePresenter';
 import { PageCount } from '../components/viewer/PageCount';
 import { useScrapbook } from '../contexts/ScrapbookContext';
 import { useToast } from '../contexts/ToastContext';
@@ -20,11 +20,11 @@ export function CodeViewerScreen() {
 
 function CodeViewer({ opened }) {
   const save = useChange();
-  const showToast = useToast();
+  const toast = useToast();
   const category = useScrapbook(findCategory, opened.categoryId);
   const codes = useScrapbook(codesIn, opened.categoryId);
   const pages = useMemo(() => codes.map((code) => ({ id: code.id, code })), [codes]);
-  const [overlay, open] = useOverlay();
+  const overlay = useOverlay();
 
   const [shownId, setShownId] = useState(opened.id);
   const code = codes.find(({ id }) => id === shownId) ?? opened;
@@ -32,7 +32,7 @@ function CodeViewer({ opened }) {
   async function togglePin() {
     const pinned = !code.pinned;
     if (await save(pinCode, { id: code.id, pinned })) {
-      showToast({ message: pinned ? TEXT.code.pinned : TEXT.code.unpinned });
+      toast.show(pinned ? TEXT.code.pinned : TEXT.code.unpinned);
     }
   }
 
@@ -43,17 +43,17 @@ function CodeViewer({ opened }) {
     {
       icon: 'information-circle-outline',
       label: TEXT.code.details,
-      onPress: () => open(CodeDetailsSheet, { code }),
+      onPress: () => overlay.open(CodeDetailsSheet, { code }),
     },
   ];
 
   return (
-    <CodeShow
+    <CodePresenter
       caption={category.name}
       pages={pages}
       index={code.sortIndex}
       onIndexChange={(index) => setShownId(codes[index].id)}
-      words={TEXT.code}
+      pageLabels={TEXT.code}
       actions={actions}
       progress={codes.length > 1 && <PageCount index={code.sortIndex} count={codes.length} />}
       overlay={overlay}

@@ -19,14 +19,14 @@ export function EditCategoriesScreen() {
   const save = useChange();
   const { confirmDelete } = useConfirm();
   const scrapbook = useScrapbook(wholeScrapbook);
-  const [overlay, open] = useOverlay();
+  const overlay = useOverlay();
 
-  const rename = (category) => open(CategoryNameDialog, { category });
+  const rename = (category) => overlay.open(CategoryNameDialog, { category });
 
   async function askToDelete(category) {
     const { id, name } = category;
-    if (codesIn(scrapbook, id).length > 0) open(DeleteCategorySheet, { category });
-    else if (await confirmDelete(name, TEXT.categories.emptyMessage)) {
+    if (codesIn(scrapbook, id).length > 0) overlay.open(DeleteCategorySheet, { category });
+    else if (await confirmDelete(TEXT.actions.confirmDelete(name), TEXT.categories.emptyMessage)) {
       save(deleteCategoryAndCodes, { id });
     }
   }
@@ -36,7 +36,7 @@ export function EditCategoriesScreen() {
       kind="tinted"
       icon="add"
       title={TEXT.categories.newTitle}
-      onPress={() => open(CategoryNameDialog)}
+      onPress={() => overlay.open(CategoryNameDialog)}
     />
   );
 

@@ -21,10 +21,11 @@ export function EditStoriesScreen() {
   const save = useChange();
   const { confirmDelete } = useConfirm();
   const stories = useScrapbook(allStories);
-  const [overlay, open] = useOverlay();
+  const overlay = useOverlay();
 
   async function askToDelete({ id, name }) {
-    if (await confirmDelete(name, TEXT.stories.deleteMessage)) save(deleteStory, { id });
+    if (await confirmDelete(TEXT.actions.confirmDelete(name), TEXT.stories.deleteMessage))
+      save(deleteStory, { id });
   }
 
   const newButton = (
@@ -32,7 +33,7 @@ export function EditStoriesScreen() {
       kind="tinted"
       icon="add"
       title={TEXT.stories.newTitle}
-      onPress={() => open(NewStoryDialog)}
+      onPress={() => overlay.open(NewStoryDialog)}
     />
   );
 
@@ -54,7 +55,7 @@ export function EditStoriesScreen() {
             />
           )}
           actionsFor={(story) => [
-            renameAction(story.name, () => open(RenameStoryDialog, { story })),
+            renameAction(story.name, () => overlay.open(RenameStoryDialog, { story })),
             deleteAction(story.name, () => askToDelete(story)),
           ]}
         />

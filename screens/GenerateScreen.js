@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { checkTyped } from '../codes/checkTyped';
 import { Button } from '../components/basics/Button';
@@ -9,10 +9,10 @@ import { FormatToggle } from '../components/generate/FormatToggle';
 import { PayloadField } from '../components/generate/PayloadField';
 import { PreviewPlaceholder } from '../components/generate/PreviewPlaceholder';
 import { ThinBarsAdvice } from '../components/generate/ThinBarsAdvice';
-import { useDebounced } from '../hooks/useDebounced';
+import { useDebounced } from '../components/generate/useDebounced';
 import { useOpenSave } from '../hooks/useDraft';
-import { useDrawing } from '../hooks/useDrawing';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useRedraw } from '../hooks/useRedraw';
 import { TEXT } from '../locales/en';
 
 const PREVIEW_DELAY_MS = 250;
@@ -21,22 +21,21 @@ const isDrawable = (code) => code.payload !== '' && !checkTyped(code);
 
 export function GenerateScreen() {
   const openSave = useOpenSave();
-  const isFocused = useIsFocused();
+  const { categoryId } = useLocalSearchParams();
   const [typed, setTyped] = useState({ format: 'qr', payload: '' });
   const previewed = useDebounced(typed, PREVIEW_DELAY_MS);
-  const drawing = useDrawing(previewed, isDrawable(previewed) ? 'now' : 'never');
+  const { drawing } = useRedraw(previewed, isDrawable(previewed) ? 'now' : 'never');
 
   const canSave = isDrawable(typed);
   const showsBars = canSave && typed.format === 'code128' && previewed.format === 'code128';
   const setFormat = (format) => setTyped({ ...typed, format });
-  // Once the Save screen is on top, it closes this one when the code has been saved.
-  useLeaveGuard(isFocused && typed.payload !== '');
+  useLeaveGuard(typed.payload !== '');
 
   const saveButton = (
     <Button
       title={TEXT.actions.save}
       disabled={!canSave}
-      onPress={() => openSave({ ...typed, source: 'generated' })}
+      onPress={() => openSave({ ...typed, source: 'generated', categoryId })}
     />
   );
 
@@ -49,9 +48,7 @@ export function GenerateScreen() {
         <PreviewPlaceholder format={typed.format} />
       )}
       <PayloadField code={typed} onChange={(payload) => setTyped({ ...typed, payload })} />
-      {showsBars && drawing && (
-        <ThinBarsAdvice code={previewed} drawing={drawing} onUseQr={() => setFormat('qr')} />
-      )}
+      {showsBars && drawing && <ThinBarsAdvice drawing={drawing} onUseQr={() => setFormat('qr')} />}
     </Screen>
   );
 }

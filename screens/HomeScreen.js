@@ -7,6 +7,7 @@ import { FirstCodeCard } from '../components/home/FirstCodeCard';
 import { HomeHeader } from '../components/home/HomeHeader';
 import { PinnedStrip } from '../components/home/PinnedStrip';
 import { QuickScanCard } from '../components/home/QuickScanCard';
+import { RecoveryNotice } from '../components/home/RecoveryNotice';
 import { CreateRow } from '../components/lists/CreateRow';
 import { GroupedList } from '../components/lists/GroupedList';
 import { CHEVRON } from '../components/lists/Row';
@@ -21,12 +22,15 @@ export function HomeScreen() {
   const router = useRouter();
   const stories = useScrapbook(allStories);
   const categories = useScrapbook(allCategories);
-  const hasCodes = useScrapbook(({ codes }) => codes.length > 0);
-  const [overlay, open] = useOverlay();
+  // Codes that could not be read are not "no codes yet".
+  const isNew = useScrapbook(
+    ({ codes, appState }) => codes.length === 0 && !appState.unreadableCount,
+  );
+  const overlay = useOverlay();
 
   const goTo = (route) => () => router.navigate(route);
-  const onNewStory = () => open(NewStoryDialog);
-  const onNewCategory = () => open(CategoryNameDialog);
+  const onNewStory = () => overlay.open(NewStoryDialog);
+  const onNewCategory = () => overlay.open(CategoryNameDialog);
   const editButton = (label, route) => ({ title: TEXT.actions.edit, label, onPress: goTo(route) });
 
   const sections = [
@@ -59,13 +63,14 @@ export function HomeScreen() {
   const header = (
     <HomeHeader
       onSearch={goTo('/search')}
-      onAdd={() => open(AddMenu, { onNewCategory, onNewStory })}
+      onAdd={() => overlay.open(AddMenu, { onNewCategory, onNewStory })}
     />
   );
   const shortcuts = (
     <>
+      <RecoveryNotice />
       <QuickScanCard onPress={goTo('/quick-scan')} />
-      {hasCodes ? <PinnedStrip /> : <FirstCodeCard />}
+      {isNew ? <FirstCodeCard /> : <PinnedStrip />}
     </>
   );
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { suggestTitle } from '../codes/suggestTitle';
 import { Button } from '../components/basics/Button';
+import { NAME_FIELD, TITLE_FIELD } from '../components/forms/fields';
 import { FormField } from '../components/forms/FormField';
 import { GoHome } from '../components/frame/GoHome';
 import { Header } from '../components/frame/Header';
@@ -13,10 +14,12 @@ import { CategoryPicker, NEW_CATEGORY } from '../components/save/CategoryPicker'
 import { DraftSummary } from '../components/save/DraftSummary';
 import { useDevice } from '../contexts/DeviceContext';
 import { useScrapbook } from '../contexts/ScrapbookContext';
+import { useReturnToOrigin } from '../hooks/useAddingFlow';
 import { useChange } from '../hooks/useChange';
 import { useTakeDraft } from '../hooks/useDraft';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
-import { useSubmitOnce } from '../hooks/useSubmitOnce';
+import { useOverlay } from '../hooks/useOverlay';
+import { useSaving } from '../hooks/useSaving';
 import { TEXT } from '../locales/en';
 import { addCode } from '../store/changes/codes';
 import { findCategory, likeliestCategory, wholeScrapbook } from '../store/selectors';
@@ -42,36 +45,25 @@ function SaveForm({ draft }) {
   const [scrapbook] = useState(useScrapbook(wholeScrapbook));
   const [defaultValues] = useState(() => suggestValues(draft, scrapbook));
   const duplicate = scrapbook.codes.find(({ payload }) => payload === draft.payload);
-  const [isWheelOpen, setWheelOpen] = useState(false);
+  const overlay = useOverlay();
+  const saving = useSaving();
+  const returnToOrigin = useReturnToOrigin();
 
   const { control, handleSubmit, formState } = useForm({ mode: 'onChange', defaultValues });
   const { value: categoryId, onChange } = useController({ control, name: 'categoryId' }).field;
   const chosen = findCategory(scrapbook, categoryId);
   const hasCategories = scrapbook.categories.length > 0;
-  const liftGuard = useLeaveGuard(formState.isDirty);
+  useLeaveGuard(formState.isDirty, saving);
 
-  const saveOnce = useSubmitOnce(async ({ title, name }) => {
-    const id = newId();
-    if (!(await save(addCode, { ...draft, id, title, category: chosen ?? { name } }))) return false;
-    liftGuard();
-    // Close this form, and the camera or the generator under it.
-    router.dismiss(2);
-    router.push(`/code/${id}`);
-    return true;
+  const submit = handleSubmit(async ({ title, name }) => {
+    const code = { ...draft, id: newId(), title, category: chosen ?? { name } };
+    if (!(await saving.run(() => save(addCode, code)))) return;
+    returnToOrigin();
+    router.push(`/code/${code.id}`);
   });
 
   const picker = (
     <CategoryPicker categories={scrapbook.categories} value={categoryId} onChange={onChange} />
-  );
-  const closeWheel = () => setWheelOpen(false);
-  const wheel = isWheelOpen && (
-    <Sheet
-      title={TEXT.save.category}
-      onClose={closeWheel}
-      footer={<Button title={TEXT.actions.done} onPress={closeWheel} />}
-    >
-      {picker}
-    </Sheet>
   );
 
   return (
@@ -79,28 +71,41 @@ function SaveForm({ draft }) {
       isModal
       scrolls
       header={<Header title={TEXT.save.title} closes />}
-      footer={<Button title={TEXT.actions.save} onPress={handleSubmit(saveOnce)} />}
-      overlay={wheel}
+      footer={<Button title={TEXT.actions.save} isSaving={saving.isSaving} onPress={submit} />}
+      overlay={overlay}
+      isSaving={saving.isSaving}
     >
       <DraftSummary draft={draft} duplicate={duplicate} />
-      <FormField control={control} kind="title" selectTextOnFocus />
+      <FormField control={control} field={TITLE_FIELD} selectTextOnFocus />
       {hasCategories && (
         <CategoryField
           picker={picker}
           chosenName={chosen?.name ?? TEXT.save.newCategoryChoice}
-          onOpenWheel={() => setWheelOpen(true)}
+          onOpenWheel={() =>
+            overlay.open(WheelSheet, { control, categories: scrapbook.categories })
+          }
         />
       )}
       {!chosen && (
         <FormField
           control={control}
-          kind="name"
+          field={NAME_FIELD}
           label={TEXT.save.newCategory}
           placeholder={TEXT.categories.placeholder}
-          autoFocus={hasCategories && !isWheelOpen}
+          autoFocus={hasCategories && !overlay.isOpen}
           selectTextOnFocus
         />
       )}
     </Screen>
+  );
+}
+
+function WheelSheet({ control, categories, onClose }) {
+  const { value, onChange } = useController({ control, name: 'categoryId' }).field;
+  const done = <Button title={TEXT.actions.done} onPress={onClose} />;
+  return (
+    <Sheet title={TEXT.save.category} onClose={onClose} footer={done}>
+      <CategoryPicker categories={categories} value={value} onChange={onChange} />
+    </Sheet>
   );
 }

@@ -8,15 +8,15 @@ import { NoCamera } from '../components/scan/NoCamera';
 import { ResultSheet } from '../components/scan/ResultSheet';
 import { ScanControls } from '../components/scan/ScanControls';
 import { ScanHint } from '../components/scan/ScanHint';
+import { useCameraAccess } from '../components/scan/useCameraAccess';
+import { useTorch } from '../components/scan/useTorch';
 import { Viewfinder } from '../components/scan/Viewfinder';
 import { CAMERA } from '../constants/colors';
-import { useCameraAccess } from '../hooks/useCameraAccess';
 import { useCopy } from '../hooks/useCopy';
 import { useOpenSave } from '../hooks/useDraft';
 import { useIsOnShow } from '../hooks/useIsOnShow';
 import { useOverlay } from '../hooks/useOverlay';
 import { usePictureScan } from '../hooks/usePictureScan';
-import { useTorch } from '../hooks/useTorch';
 import { TEXT } from '../locales/en';
 
 export function QuickScanScreen() {
@@ -35,19 +35,24 @@ export function ScanScreen({ isQuick }) {
   const [hasFailed, setFailed] = useState(false);
   // Closing a sheet starts a new round, and with it a new viewfinder.
   const [round, setRound] = useState(0);
-  const [overlay, open] = useOverlay({ onClose: () => setRound(round + 1) });
+  const overlay = useOverlay();
+  const [wasOpen, setWasOpen] = useState(false);
+  if (wasOpen !== overlay.isOpen) {
+    setWasOpen(overlay.isOpen);
+    if (wasOpen) setRound(round + 1);
+  }
 
   function takeCode(code) {
     const onSave = () => openSave({ ...code, source: 'scanned', categoryId });
     if (isQuick) copy(code);
     if (isQuick || whyUnsavable(code))
-      open(ResultSheet, { code, onSave, onDone: () => router.back() });
+      overlay.open(ResultSheet, { code, onSave, onDone: () => router.back() });
     else onSave();
   }
 
   const picture = usePictureScan((codes) => {
     if (codes.length === 1) takeCode(codes[0]);
-    else open(ChooseCodeSheet, { codes, onChoose: takeCode });
+    else overlay.open(ChooseCodeSheet, { codes, onChoose: takeCode });
   });
 
   const hasCamera = access === 'granted' && !hasFailed;
@@ -55,7 +60,7 @@ export function ScanScreen({ isQuick }) {
     <Viewfinder
       key={round}
       gate={gate}
-      isPaused={Boolean(overlay)}
+      isPaused={overlay.isOpen}
       isTorchOn={torch.isOn}
       onRead={takeCode}
       onFailure={() => setFailed(true)}

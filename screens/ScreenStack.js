@@ -7,6 +7,16 @@ import { useColors } from '../contexts/PaletteContext';
 import { useScrapbookStore } from '../contexts/ScrapbookContext';
 import { ErrorScreen } from './ErrorScreen';
 
+// These close with a ✕. They have no back swipe, which would compete with the pager's.
+const RISING_ROUTES = [
+  'scan',
+  'quick-scan',
+  'code/[id]',
+  'story/[id]/index',
+  'story/[id]/add-scenes',
+];
+const RISES = { animation: 'slide_from_bottom', animationDuration: 250, gestureEnabled: false };
+
 // No screen mounts until the scrapbook has loaded, so none has to handle its absence.
 export function ScreenStack() {
   const colors = useColors();
@@ -28,6 +38,9 @@ export function ScreenStack() {
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>
         <Stack.Screen name="index" />
         <Stack.Screen name="save" options={{ presentation: 'modal' }} />
+        {RISING_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} options={RISES} />
+        ))}
       </Stack>
     </ThemeProvider>
   );

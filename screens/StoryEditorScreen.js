@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ButtonRow } from '../components/basics/ButtonRow';
 import { Icon } from '../components/basics/Icon';
 import { GoHome } from '../components/frame/GoHome';
@@ -8,50 +8,30 @@ import { Screen } from '../components/frame/Screen';
 import { CardSlice } from '../components/lists/CardSlice';
 import { EditList } from '../components/lists/EditList';
 import { deleteAction } from '../components/lists/rowActions';
-import { SectionHeading } from '../components/lists/SectionHeading';
 import { NoScenes } from '../components/stories/NoScenes';
 import { NoteDialog } from '../components/stories/NoteDialog';
 import { RenameStoryDialog } from '../components/stories/RenameStoryDialog';
 import { SceneRow } from '../components/stories/SceneRow';
 import { StoryRow } from '../components/stories/StoryRow';
+import { UndoBar } from '../components/stories/UndoBar';
+import { useSceneDeletion } from '../components/stories/useSceneDeletion';
 import { SPACE } from '../constants/sizes';
 import { useScrapbook } from '../contexts/ScrapbookContext';
-import { useDeleteScene } from '../hooks/useDeleteScene';
 import { useOverlay } from '../hooks/useOverlay';
 import { useScenes } from '../hooks/useScenes';
 import { TEXT } from '../locales/en';
-import { findStory } from '../store/selectors';
+import { findStory, resumeScene } from '../store/selectors';
 
 // Each edit is saved as it is made, so there is nothing to lose by leaving.
 export function StoryEditorScreen() {
   const { id } = useLocalSearchParams();
   const router = useRouter();
-  const deleteWithUndo = useDeleteScene();
   const story = useScrapbook(findStory, id);
   const scenes = useScenes(id);
-  const [overlay, open] = useOverlay();
+  const currentScene = useScrapbook(resumeScene, id);
+  const deletion = useSceneDeletion(id);
+  const overlay = useOverlay();
   if (!story) return <GoHome />;
-
-  const header = <Header title={TEXT.stories.editorTitle} />;
-  const nameCard = (
-    <CardSlice>
-      <StoryRow
-        story={story}
-        label={TEXT.actions.renameNamed(story.name)}
-        trailing={<Icon name="create-outline" color="quiet" />}
-        onPress={() => open(RenameStoryDialog, { story })}
-      />
-    </CardSlice>
-  );
-
-  if (scenes.length === 0) {
-    return (
-      <Screen header={header} overlay={overlay}>
-        <View style={styles.loneCard}>{nameCard}</View>
-        <NoScenes storyId={id} />
-      </Screen>
-    );
-  }
 
   const buttons = [
     {
@@ -62,33 +42,46 @@ export function StoryEditorScreen() {
     },
     { title: TEXT.stories.play, icon: 'play', onPress: () => router.dismissTo(`/story/${id}`) },
   ];
+  const footer = (
+    <>
+      {deletion.undoable && <UndoBar title={deletion.undoable.title} onUndo={deletion.undo} />}
+      {scenes.length > 0 && <ButtonRow buttons={buttons} />}
+    </>
+  );
 
   return (
-    <Screen header={header} footer={<ButtonRow buttons={buttons} />} overlay={overlay}>
-      <EditList
-        collection="scenes"
-        records={scenes}
-        nameOf={(scene) => scene.code.title}
-        header={
-          <>
-            {nameCard}
-            <SectionHeading title={TEXT.scene.heading} />
-          </>
-        }
-        renderRow={(scene, index) => (
-          <SceneRow
-            scene={scene}
-            index={index}
-            noteOffer={TEXT.scene.addNote}
-            onPress={() => open(NoteDialog, { scene })}
-          />
-        )}
-        actionsFor={(scene) => [deleteAction(scene.code.title, () => deleteWithUndo(scene))]}
-      />
+    <Screen header={<Header title={TEXT.stories.editorTitle} />} footer={footer} overlay={overlay}>
+      <CardSlice style={styles.name}>
+        <StoryRow
+          story={story}
+          label={TEXT.actions.renameNamed(story.name)}
+          trailing={<Icon name="create-outline" color="quiet" />}
+          onPress={() => overlay.open(RenameStoryDialog, { story })}
+        />
+      </CardSlice>
+      {scenes.length === 0 ? (
+        <NoScenes storyId={id} />
+      ) : (
+        <EditList
+          collection="scenes"
+          records={scenes}
+          startId={currentScene?.id}
+          nameOf={(scene) => scene.code.title}
+          renderRow={(scene, index) => (
+            <SceneRow
+              scene={scene}
+              index={index}
+              notePlaceholder={TEXT.scene.addNote}
+              onPress={() => overlay.open(NoteDialog, { scene })}
+            />
+          )}
+          actionsFor={(scene) => [deleteAction(scene.code.title, () => deletion.remove(scene))]}
+        />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  loneCard: { paddingTop: 4, paddingHorizontal: SPACE.screen },
+  name: { marginTop: 4, marginBottom: SPACE.tight, marginHorizontal: SPACE.screen },
 });

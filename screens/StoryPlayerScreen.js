@@ -8,7 +8,7 @@ import { Screen } from '../components/frame/Screen';
 import { NoScenes } from '../components/stories/NoScenes';
 import { SceneListSheet } from '../components/stories/SceneListSheet';
 import { StoryProgress } from '../components/stories/StoryProgress';
-import { CodeShow } from '../components/viewer/CodeShow';
+import { CodePresenter } from '../components/viewer/CodePresenter';
 import { useScrapbook } from '../contexts/ScrapbookContext';
 import { useQuietChange } from '../hooks/useChange';
 import { useOverlay } from '../hooks/useOverlay';
@@ -46,7 +46,7 @@ export function StoryPlayerScreen() {
 function Playback({ story, scenes, editAction }) {
   const remember = useQuietChange();
   const leftAt = useScrapbook(resumeScene, story.id);
-  const [overlay, open] = useOverlay();
+  const overlay = useOverlay();
   // By id, so that the player stays on its scene while the story is edited. Null until it moves.
   const [shownId, setShownId] = useState(null);
   const index = scenes.find(({ id }) => id === shownId)?.sortIndex ?? 0;
@@ -57,7 +57,8 @@ function Playback({ story, scenes, editAction }) {
     remember(rememberPlace, { storyId: story.id, sceneId });
   }
 
-  const showScenes = () => open(SceneListSheet, { scenes, currentIndex: index, onChoose: goTo });
+  const showScenes = () =>
+    overlay.open(SceneListSheet, { scenes, currentIndex: index, onChoose: goTo });
   const continueButton = shownId === null && leftAt?.sortIndex > 0 && (
     <Button
       icon="play"
@@ -67,15 +68,16 @@ function Playback({ story, scenes, editAction }) {
   );
 
   return (
-    <CodeShow
+    <CodePresenter
       caption={story.name}
       pages={scenes}
       index={index}
       onIndexChange={goTo}
-      words={TEXT.scene}
+      pageLabels={TEXT.scene}
       actions={[editAction]}
-      progress={<StoryProgress scenes={scenes} index={index} onPress={showScenes} />}
-      offer={continueButton}
+      progress={
+        continueButton || <StoryProgress scenes={scenes} index={index} onPress={showScenes} />
+      }
       overlay={overlay}
     />
   );

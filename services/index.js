@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { Fragment } from 'react';
 import PagerView from 'react-native-pager-view';
 import { confirm } from './alerts';
 import { onBackButton } from './backButton';
@@ -9,6 +10,7 @@ import { vibrate } from './haptics';
 import { keepAwake } from './keepAwake';
 import { pictures } from './pictures';
 import { openSettings } from './settings';
+import { spareFile } from './spareFile';
 import { storage } from './storage';
 
 // Everything that the app asks of the phone. The preview and the tests hand in the same shape.
@@ -17,12 +19,15 @@ export const phone = {
   camera,
   confirm,
   copyText,
+  // Wraps the app's screens.
+  Host: Fragment,
   keepAwake,
   newId: randomUUID,
   onBackButton,
   openSettings,
   Pager: PagerView,
   pictures,
+  spareFile,
   storage,
   vibrate,
 };

@@ -20,4 +20,5 @@ async function putOnIos(key, text) {
 export const storage = {
   getAll: async (key) => (await AsyncStorage.getItem(key))?.trimEnd() ?? null,
   putAll: Platform.OS === 'ios' ? putOnIos : (key, text) => AsyncStorage.setItem(key, text),
+  remove: (keys) => AsyncStorage.multiRemove(keys),
 };

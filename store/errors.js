@@ -1,4 +1,8 @@
-export class NewerDataError extends Error {}
+export class NewerDataError extends Error {
+  constructor() {
+    super('A newer version stored this scrapbook');
+  }
+}
 
 export class DocumentFullError extends Error {
   constructor(key) {

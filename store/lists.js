@@ -1,14 +1,20 @@
-import { oncePerObject } from './oncePerObject';
+import weakMemoize from '@emotion/weak-memoize';
 import { PARENT_FIELDS } from './records';
 
-export const byId = oncePerObject(
-  (records) => new Map(records.map((record) => [record.id, record])),
-);
+export const byId = weakMemoize((records) => new Map(records.map((record) => [record.id, record])));
 
 // Like filter, but a list that loses nothing stays the same list, and so is not written again.
 export function keep(records, isWanted) {
   const kept = records.filter(isWanted);
   return kept.length === records.length ? records : kept;
+}
+
+export function inOrder(records) {
+  return [...records].sort((a, b) => a.sortIndex - b.sortIndex);
+}
+
+export function updateAppState(scrapbook, fields) {
+  return { ...scrapbook, appState: { ...scrapbook.appState, ...fields } };
 }
 
 export function addRecords(scrapbook, key, records) {

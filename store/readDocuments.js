@@ -1,51 +1,33 @@
-import { NewerDataError } from './errors';
-import { COLLECTIONS, FIRST_APP_STATE, isValidRecord, SCHEMA_VERSION } from './records';
+import { parseCollection, parseJson, readAppState } from './parseDocuments';
+import { COLLECTIONS } from './records';
+import { stagingKey } from './writer';
 
-function parseJson(text) {
+// `failedKeys` lasts for as long as the app runs. A key's first failure stops the load, so that
+// Retry can still find the document. After that it counts as missing: iOS forgets the key anyway.
+async function readText(storage, key, failedKeys) {
   try {
-    return JSON.parse(text);
-  } catch {
-    return null;
+    const text = await storage.getAll(key);
+    if (text !== null) failedKeys.delete(key);
+    return text;
+  } catch (error) {
+    if (failedKeys.has(key)) return null;
+    failedKeys.add(key);
+    throw error;
   }
 }
 
-function parseAppState(text) {
-  const appState = parseJson(text);
-  if (appState?.schemaVersion > SCHEMA_VERSION) throw new NewerDataError();
-  if (isValidRecord('appState', appState)) return { value: appState, unreadable: [] };
-  return { value: FIRST_APP_STATE, unreadable: text === null ? [] : [text] };
-}
-
-function parseCollection(key, text) {
-  const records = parseJson(text ?? '[]');
-  if (!Array.isArray(records)) return { value: [], unreadable: [text] };
-
-  const valid = new Map();
-  const unreadable = [];
-  for (const record of records) {
-    if (isValidRecord(key, record) && !valid.has(record.id)) valid.set(record.id, record);
-    else unreadable.push(JSON.stringify(record));
-  }
-  return { value: [...valid.values()].sort((a, b) => a.sortIndex - b.sortIndex), unreadable };
-}
-
-// By key: the valid contents of each document, and the texts that had to be skipped.
-export async function readDocuments(storage) {
-  const documents = {};
-  const unreadable = {};
-  let hasVersion = false;
+// What storage holds, counting a change that was committed but cut off before it was finished.
+export async function readDocuments(storage, failedKeys) {
+  const read = (key) => readText(storage, key, failedKeys);
 
   // The version comes first: newer data is not ours to judge.
-  for (const key of ['appState', ...COLLECTIONS]) {
-    const text = await storage.getAll(key);
-    const parsed = key === 'appState' ? parseAppState(text) : parseCollection(key, text);
-    documents[key] = parsed.value;
-    unreadable[key] = parsed.unreadable;
-    if (key === 'appState') hasVersion = text !== null;
-    // The text itself stays out of the log, since it may hold a password.
-    if (parsed.unreadable.length > 0) {
-      console.warn(`Skipped ${parsed.unreadable.length} unreadable item(s) in ${key}`);
-    }
+  const storedAppState = readAppState(parseJson(await read('appState')));
+  const { stagedKeys = [], ...appState } = storedAppState ?? {};
+
+  const collections = {};
+  for (const key of COLLECTIONS) {
+    const staged = stagedKeys.includes(key) ? await read(stagingKey(key)) : null;
+    collections[key] = parseCollection(key, staged ?? (await read(key)));
   }
-  return { documents, unreadable, hasVersion };
+  return { appState: storedAppState && appState, collections, stagedKeys };
 }

@@ -1,47 +1,72 @@
 import * as v from 'valibot';
 import { SAVABLE_FORMATS } from '../codes/formats';
+import { TEXT } from '../locales/en';
 
 export const SCHEMA_VERSION = 1;
 
-// Parents come before the records that refer to them.
 export const COLLECTIONS = ['categories', 'stories', 'codes', 'scenes'];
+export const DOCUMENTS = [...COLLECTIONS, 'appState'];
 
 // The field that groups a collection's records into separately ordered lists.
 export const PARENT_FIELDS = { codes: 'categoryId', scenes: 'storyId' };
 
 export const FIRST_APP_STATE = { schemaVersion: SCHEMA_VERSION, torchLastOn: false };
 
-// Length limits belong to the forms. A stored name that is too long is no reason to hide a ticket.
+// There are no length limits here. A stored name that is too long is no reason to hide a ticket.
 const text = v.pipe(v.string(), v.nonEmpty());
-const sortIndex = v.pipe(v.number(), v.integer());
+const integer = v.pipe(v.number(), v.integer());
 const moment = v.pipe(
   v.string(),
   v.check((date) => !Number.isNaN(Date.parse(date))),
 );
+const listed = { id: text, sortIndex: integer };
 
 const SCHEMAS = {
-  categories: v.object({ id: text, name: text, sortIndex, createdAt: moment }),
-  stories: v.object({ id: text, name: text, sortIndex, createdAt: moment }),
+  categories: v.object({ ...listed, name: text, createdAt: v.optional(moment) }),
+  stories: v.object({ ...listed, name: text, createdAt: v.optional(moment) }),
   codes: v.object({
-    id: text,
+    ...listed,
     title: text,
     payload: text,
     format: v.picklist(SAVABLE_FORMATS),
     categoryId: text,
-    sortIndex,
     source: v.picklist(['scanned', 'generated']),
-    createdAt: moment,
-    updatedAt: moment,
+    createdAt: v.optional(moment),
+    updatedAt: v.optional(moment),
     pinned: v.optional(v.boolean()),
   }),
-  scenes: v.object({ id: text, storyId: text, codeId: text, note: v.string(), sortIndex }),
+  scenes: v.object({ ...listed, storyId: text, codeId: text, note: v.string() }),
   appState: v.object({
     schemaVersion: v.literal(SCHEMA_VERSION),
     torchLastOn: v.boolean(),
     resumeSceneIds: v.optional(v.array(text)),
+    stagedKeys: v.optional(v.array(v.picklist(COLLECTIONS))),
+    wasRestored: v.optional(v.boolean()),
+    unreadableCount: v.optional(integer),
   }),
 };
 
-export function isValidRecord(key, record) {
-  return v.is(SCHEMAS[key], record);
+// A record is of no use without these. Any other invalid field gets its default, or is dropped.
+const ESSENTIAL_FIELDS = ['id', 'name', 'payload', 'format', 'storyId', 'codeId'];
+const DEFAULTS = {
+  ...FIRST_APP_STATE,
+  title: TEXT.recovery.untitled,
+  categoryId: 'recovered',
+  sortIndex: Number.MAX_SAFE_INTEGER,
+  source: 'scanned',
+  note: '',
+};
+
+export function invalidFields(key, record) {
+  const { issues = [] } = v.safeParse(SCHEMAS[key], record);
+  // An issue without a path means that this is no object at all.
+  return issues.map((issue) => issue.path?.[0].key ?? 'id');
+}
+
+// The record as it can be used, or null.
+export function mendRecord(key, record) {
+  const fields = invalidFields(key, record);
+  if (fields.length === 0) return record;
+  if (fields.some((field) => ESSENTIAL_FIELDS.includes(field))) return null;
+  return { ...record, ...Object.fromEntries(fields.map((field) => [field, DEFAULTS[field]])) };
 }

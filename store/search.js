@@ -1,10 +1,10 @@
 import deburr from 'lodash.deburr';
-import { oncePerObject } from './oncePerObject';
+import weakMemoize from '@emotion/weak-memoize';
 import { codesIn } from './selectors';
 
 const fold = (text) => deburr(text.normalize('NFD')).toUpperCase();
 
-const searchableText = oncePerObject((code) => fold(`${code.title}\n${code.payload}`));
+const searchableText = weakMemoize((code) => fold(`${code.title}\n${code.payload}`));
 
 // The codes that have every word of the query in their title, payload or category name.
 export function searchCodes(scrapbook, query) {

@@ -1,11 +1,11 @@
 import { byId } from './lists';
-import { oncePerObject } from './oncePerObject';
+import weakMemoize from '@emotion/weak-memoize';
 
 // Each selector returns the same object until its collection changes, so screens can subscribe.
 const NONE = [];
 
 function groupBy(field) {
-  return oncePerObject((records) => {
+  return weakMemoize((records) => {
     const groups = new Map();
     for (const record of records) {
       if (!groups.has(record[field])) groups.set(record[field], []);
@@ -17,7 +17,7 @@ function groupBy(field) {
 
 const byCategory = groupBy('categoryId');
 const byStory = groupBy('storyId');
-const pinnedByTitle = oncePerObject((codes) =>
+const pinnedByTitle = weakMemoize((codes) =>
   codes.filter((code) => code.pinned).sort((a, b) => a.title.localeCompare(b.title)),
 );
 
@@ -48,6 +48,6 @@ export function resumeScene({ appState, scenes }, storyId) {
 export function likeliestCategory(scrapbook) {
   const { categories, codes } = scrapbook;
   if (codes.length === 0) return categories[0];
-  const newest = codes.reduce((a, b) => (a.createdAt > b.createdAt ? a : b));
+  const newest = codes.reduce((a, b) => (a.createdAt > (b.createdAt ?? '') ? a : b));
   return findCategory(scrapbook, newest.categoryId);
 }

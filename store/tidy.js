@@ -1,8 +1,9 @@
+import { TEXT } from '../locales/en';
+import { findByName } from '../text/names';
 import { byId, keep } from './lists';
-import { findByName } from './names';
 import { COLLECTIONS, PARENT_FIELDS } from './records';
 
-const RECOVERED = 'Recovered';
+const RECOVERED = TEXT.recovery.category;
 
 function recoverStrayCodes(scrapbook) {
   const { categories, codes } = scrapbook;
@@ -52,7 +53,7 @@ function renumber(records, parentField) {
 }
 
 // Runs after every load and change: no reference dangles, and each sortIndex is the record's
-// place in its list. So a change only has to add, remove or move records.
+// index in its list. So a change only has to add, remove or move records.
 export function tidy(scrapbook) {
   const tidied = { ...dropOrphanPlaces(dropOrphanScenes(recoverStrayCodes(scrapbook))) };
   for (const key of COLLECTIONS) tidied[key] = renumber(tidied[key], PARENT_FIELDS[key]);

@@ -34,6 +34,12 @@ test("Android's cloud backup is off", () => {
   expect(application.$['android:allowBackup']).toBe('false');
 });
 
+test('Android does not mirror the app on a right-to-left phone', () => {
+  const [application] = release.android.manifest.manifest.application;
+
+  expect(application.$['android:supportsRtl']).toBe('false');
+});
+
 test('Android may not force the app dark', () => {
   const theme = release.android.styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
 

@@ -1,6 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { HEIGHT, RADIUS, SPACE } from '../../constants/sizes';
 import { useColors } from '../../contexts/PaletteContext';
+import { TEXT } from '../../locales/en';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -13,19 +14,20 @@ const KINDS = {
 };
 
 // `label` is for screen readers, where the title alone says too little.
-export function Button({ title, label = title, icon, kind = 'main', style, ...props }) {
+export function Button({ title, label = title, icon, kind = 'main', isSaving, style, ...props }) {
   const colors = useColors();
   const { fill, color, minHeight } = KINDS[kind];
 
   return (
     <Touchable
-      label={label}
+      label={isSaving ? TEXT.actions.saving : label}
       style={[styles.button, { minHeight, backgroundColor: colors[fill] }, style]}
       {...props}
     >
-      {icon && <Icon name={icon} size={20} color={color} />}
+      {isSaving && <ActivityIndicator color={colors[color]} />}
+      {icon && !isSaving && <Icon name={icon} size={20} color={color} />}
       <AppText type="button" color={color} isCentered style={styles.title}>
-        {title}
+        {isSaving ? TEXT.actions.saving : title}
       </AppText>
     </Touchable>
   );

@@ -1,17 +1,27 @@
+import { use } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 import { RIPPLE } from '../../constants/colors';
 import { HEIGHT } from '../../constants/sizes';
+import { SavingContext } from '../../contexts/SavingContext';
+import { useTapGuard } from '../../contexts/TapGuardContext';
 
 const ANDROID_RIPPLE = { color: RIPPLE, foreground: true };
 const FADES = Platform.OS !== 'android';
 
-export function Touchable({ label, role = 'button', disabled, style, ...props }) {
+// A double tap counts once, except on a control that `repeats`, such as Next.
+export function Touchable({ label, role = 'button', repeats, disabled, onPress, style, ...props }) {
+  const { acceptsTap } = useTapGuard();
+  const isSaving = use(SavingContext);
+
   return (
     <Pressable
       role={role}
       aria-label={label}
-      disabled={disabled}
+      disabled={disabled || isSaving}
       android_ripple={ANDROID_RIPPLE}
+      onPress={(event) => {
+        if (acceptsTap(event, { repeats })) onPress?.();
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

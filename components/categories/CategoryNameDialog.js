@@ -1,14 +1,17 @@
 import { useScrapbook } from '../../contexts/ScrapbookContext';
+import { useToast } from '../../contexts/ToastContext';
 import { useChange } from '../../hooks/useChange';
 import { TEXT } from '../../locales/en';
 import { addCategory, renameCategory } from '../../store/changes/categories';
-import { findByName } from '../../store/names';
 import { allCategories } from '../../store/selectors';
+import { findByName, toOneLine } from '../../text/names';
+import { NAME_FIELD } from '../forms/fields';
 import { TextDialog } from '../forms/TextDialog';
 
 // Renames `category`, or creates one when there is none.
 export function CategoryNameDialog({ category, onClose }) {
   const save = useChange();
+  const toast = useToast();
   const categories = useScrapbook(allCategories);
 
   function findTwinError(name) {
@@ -20,7 +23,7 @@ export function CategoryNameDialog({ category, onClose }) {
   return (
     <TextDialog
       title={category ? TEXT.categories.renameTitle : TEXT.categories.newTitle}
-      kind="name"
+      field={NAME_FIELD}
       initial={category?.name}
       placeholder={TEXT.categories.placeholder}
       findError={findTwinError}
@@ -28,6 +31,7 @@ export function CategoryNameDialog({ category, onClose }) {
       onSave={(name) =>
         category ? save(renameCategory, { id: category.id, name }) : save(addCategory, { name })
       }
+      onSaved={(name) => !category && toast.show(TEXT.categories.created(toOneLine(name)))}
       onClose={onClose}
     />
   );

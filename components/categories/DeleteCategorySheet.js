@@ -20,7 +20,8 @@ export function DeleteCategorySheet({ category, onClose }) {
   async function askToDeleteAll() {
     onClose();
     const message = TEXT.categories.deleteMessage(codes.length, sceneCount);
-    if (await confirmDelete(name, message)) save(deleteCategoryAndCodes, { id });
+    if (await confirmDelete(TEXT.actions.confirmDelete(name), message))
+      save(deleteCategoryAndCodes, { id });
   }
 
   if (isMoving) {

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { toOneLine } from '../../codes/text';
 import { SPACE } from '../../constants/sizes';
 import { useScrapbook } from '../../contexts/ScrapbookContext';
 import { useToast } from '../../contexts/ToastContext';
-import { useSubmitOnce } from '../../hooks/useSubmitOnce';
+import { useSaving } from '../../hooks/useSaving';
 import { TEXT } from '../../locales/en';
-import { findByName } from '../../store/names';
 import { allCategories } from '../../store/selectors';
+import { findByName, toOneLine } from '../../text/names';
+import { NAME_FIELD } from '../forms/fields';
 import { TextDialog } from '../forms/TextDialog';
 import { Sheet } from '../frame/Sheet';
 import { CardSlice } from '../lists/CardSlice';
@@ -18,15 +18,16 @@ import { CategoryRow } from './CategoryRow';
 // Picks or names a category other than `fromId`. `onMove` resolves to whether the move was saved.
 export function MoveToSheet({ fromId, onMove, onClose }) {
   const categories = useScrapbook(allCategories);
-  const showToast = useToast();
+  const toast = useToast();
   const [isNaming, setNaming] = useState(false);
+  const { isSaving, run } = useSaving();
 
-  const moveTo = useSubmitOnce(async (category) => {
-    if (!(await onMove(category))) return false;
-    showToast({ message: TEXT.code.moved(toOneLine(category.name)) });
+  async function moveTo(category) {
+    if (!(await run(() => onMove(category)))) return false;
+    toast.show(TEXT.code.moved(toOneLine(category.name)));
     onClose();
     return true;
-  });
+  }
 
   function findSameCategoryError(name) {
     return findByName(categories, name)?.id === fromId ? TEXT.categories.sameCategory : undefined;
@@ -36,7 +37,7 @@ export function MoveToSheet({ fromId, onMove, onClose }) {
     return (
       <TextDialog
         title={TEXT.categories.newTitle}
-        kind="name"
+        field={NAME_FIELD}
         placeholder={TEXT.categories.placeholder}
         findError={findSameCategoryError}
         saveTitle={TEXT.actions.create}
@@ -59,6 +60,7 @@ export function MoveToSheet({ fromId, onMove, onClose }) {
   return (
     <Sheet
       title={TEXT.code.moveTitle}
+      isSaving={isSaving}
       onClose={onClose}
       list={<GroupedList header={newCategory} sections={[others]} />}
     />

@@ -6,11 +6,8 @@ import { Sheet } from '../frame/Sheet';
 import { FormatBadge } from './FormatBadge';
 import { PayloadText } from './PayloadText';
 
-const LONG_DATE = { day: 'numeric', month: 'long', year: 'numeric' };
-
 export function CodeDetailsSheet({ code, onClose }) {
   const copy = useCopy();
-  const date = new Date(code.createdAt).toLocaleDateString(undefined, LONG_DATE);
   const buttons = [
     { title: TEXT.actions.done, kind: 'second', onPress: onClose },
     { title: TEXT.actions.copy, icon: 'copy-outline', onPress: () => copy(code) },
@@ -21,7 +18,7 @@ export function CodeDetailsSheet({ code, onClose }) {
       <FormatBadge code={code} />
       <PayloadText code={code} />
       <AppText type="detail" color="quiet">
-        {TEXT.code.origin(TEXT.code.origins[code.source], date)}
+        {TEXT.code.origin(TEXT.code.origins[code.source], code.createdAt)}
       </AppText>
     </Sheet>
   );

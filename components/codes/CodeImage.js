@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { G, parse, Svg } from 'react-native-svg';
 import { WHITE } from '../../constants/colors';
-import { oncePerObject } from '../../store/oncePerObject';
+import weakMemoize from '@emotion/weak-memoize';
 
 // Parsing a large drawing is not free either, so that too happens once.
-const parseOnce = oncePerObject((drawing) => {
+const parseOnce = weakMemoize((drawing) => {
   const { props, children } = parse(drawing.svg);
   const [, , viewBoxWidth] = props.viewBox.split(' ');
   // The ground is sized in percent of the viewBox, which CodeImage does without.

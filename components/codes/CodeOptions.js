@@ -6,6 +6,7 @@ import { TEXT } from '../../locales/en';
 import { deleteCode, moveCode, renameCode } from '../../store/changes/codes';
 import { countScenesOf } from '../../store/selectors';
 import { MoveToSheet } from '../categories/MoveToSheet';
+import { TITLE_FIELD } from '../forms/fields';
 import { TextDialog } from '../forms/TextDialog';
 import { MenuSheet } from '../frame/MenuSheet';
 
@@ -19,14 +20,15 @@ export function CodeOptions({ code, onClose }) {
 
   async function askToDelete() {
     onClose();
-    if (await confirmDelete(title, TEXT.code.deleteMessage(sceneCount))) save(deleteCode, { id });
+    if (await confirmDelete(TEXT.actions.confirmDelete(title), TEXT.code.deleteMessage(sceneCount)))
+      save(deleteCode, { id });
   }
 
   if (step === 'rename') {
     return (
       <TextDialog
         title={TEXT.code.renameTitle}
-        kind="title"
+        field={TITLE_FIELD}
         initial={title}
         onSave={(text) => save(renameCode, { id, title: text })}
         onClose={onClose}

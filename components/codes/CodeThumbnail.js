@@ -6,7 +6,7 @@ import { PAPER } from '../../constants/colors';
 import { RADIUS } from '../../constants/sizes';
 import { PaletteContext } from '../../contexts/PaletteContext';
 import { useIsRowVisible } from '../../contexts/VisibleRowsContext';
-import { useDrawing } from '../../hooks/useDrawing';
+import { useRedraw } from '../../hooks/useRedraw';
 import { Card } from '../basics/Card';
 import { Icon } from '../basics/Icon';
 import { CodeImage } from './CodeImage';
@@ -21,7 +21,7 @@ export const CodeThumbnail = memo(function CodeThumbnail({ code, rowId = code.id
   const isVisible = useIsRowVisible(rowId);
   const isFocused = useIsFocused();
   const isSparse = code.payload.length <= MAX_CHARACTERS;
-  const drawing = useDrawing(code, isSparse && isVisible && isFocused ? 'ahead' : 'never');
+  const { drawing } = useRedraw(code, isSparse && isVisible && isFocused ? 'ahead' : 'never');
 
   return (
     <PaletteContext value={PAPER}>

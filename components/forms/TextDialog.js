@@ -1,48 +1,54 @@
 import { useForm } from 'react-hook-form';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useSubmitOnce } from '../../hooks/useSubmitOnce';
+import { useSaving } from '../../hooks/useSaving';
 import { TEXT } from '../../locales/en';
 import { Dialog } from '../frame/Dialog';
 import { FormField } from './FormField';
 
 // Asks for one name, title or note. `onSave` resolves to whether it was saved; until it is, the
-// dialog stays open with what was typed.
+// dialog stays open with what was typed. `onSaved` runs as it closes.
 export function TextDialog({
   title,
-  kind,
+  field,
   initial = '',
   saveTitle = TEXT.actions.save,
   onSave,
+  onSaved,
   onClose,
   ...fieldProps
 }) {
   const { confirmDiscard } = useConfirm();
+  const { isSaving, run } = useSaving();
   const { control, handleSubmit, formState } = useForm({
     mode: 'onChange',
-    defaultValues: { [kind]: initial },
+    defaultValues: { [field.name]: initial },
   });
-  useLeaveGuard(formState.isDirty);
+  const { isDirty } = formState;
 
-  const saveOnce = useSubmitOnce(async (values) => {
-    const isSaved = await onSave(values[kind]);
-    if (isSaved) onClose();
-    return isSaved;
+  const submit = handleSubmit(async ({ [field.name]: text }) => {
+    if (!(await run(() => onSave(text)))) return;
+    onClose();
+    onSaved?.(text);
   });
-  const submit = handleSubmit(saveOnce);
 
   async function closeUnlessEdited() {
-    if (!formState.isDirty || (await confirmDiscard())) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   const buttons = [
     { title: TEXT.actions.cancel, kind: 'second', onPress: onClose },
-    { title: saveTitle, onPress: submit },
+    { title: saveTitle, isSaving, onPress: submit },
   ];
 
   return (
-    <Dialog title={title} buttons={buttons} onClose={closeUnlessEdited}>
-      <FormField control={control} kind={kind} autoFocus onSubmitEditing={submit} {...fieldProps} />
+    <Dialog title={title} buttons={buttons} isSaving={isSaving} onClose={closeUnlessEdited}>
+      <FormField
+        control={control}
+        field={field}
+        autoFocus
+        onSubmitEditing={submit}
+        {...fieldProps}
+      />
     </Dialog>
   );
 }

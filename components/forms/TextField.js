@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HEIGHT, RADIUS, SPACE } from '../../constants/sizes';
 import { useColors } from '../../contexts/PaletteContext';
+import { RevealFieldContext } from '../../contexts/RevealFieldContext';
 import { Notice } from '../basics/Notice';
 import { AppTextInput } from './AppTextInput';
 import { FieldLabel } from './FieldLabel';
@@ -11,9 +12,17 @@ export function TextField({ label, counter, error, errorDetail, multiline, style
   const [hasFocus, setHasFocus] = useState(false);
   const calmBorder = hasFocus ? colors.accentFill : colors.border;
   const look = { backgroundColor: colors.field, borderColor: error ? colors.danger : calmBorder };
+  const reveal = use(RevealFieldContext);
+  const viewRef = useRef(null);
+
+  useEffect(() => {
+    if (!hasFocus) return;
+    reveal(viewRef.current);
+    return () => reveal(null);
+  }, [hasFocus, reveal]);
 
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} collapsable={false} style={styles.field}>
       <FieldLabel label={label} counter={counter} />
       <AppTextInput
         aria-label={label}

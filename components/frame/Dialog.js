@@ -4,18 +4,18 @@ import { SPACE } from '../../constants/sizes';
 import { AppText } from '../basics/AppText';
 import { ButtonRow } from '../basics/ButtonRow';
 import { Card } from '../basics/Card';
-import { Entrance } from './Entrance';
+import { Fade } from './Fade';
 import { Overlay } from './Overlay';
 import { Toast } from './Toast';
 
 // Sits high on the screen. When the keyboard leaves little room, the gap above it goes first.
-export function Dialog({ title, buttons, onClose, children }) {
+export function Dialog({ title, buttons, isSaving, onClose, children }) {
   const insets = useSafeAreaInsets();
 
   return (
-    <Overlay title={title} onClose={onClose}>
+    <Overlay title={title} isSaving={isSaving} onClose={onClose}>
       <View style={styles.gap} />
-      <Entrance rise={12} style={[styles.place, { marginBottom: insets.bottom + SPACE.tight }]}>
+      <Fade rise={12} style={[styles.frame, { marginBottom: insets.bottom + SPACE.tight }]}>
         <Card style={styles.card}>
           <ScrollView
             alwaysBounceVertical={false}
@@ -31,15 +31,15 @@ export function Dialog({ title, buttons, onClose, children }) {
             <ButtonRow buttons={buttons} />
           </View>
         </Card>
-      </Entrance>
-      <Toast clearance={insets.bottom} />
+      </Fade>
+      <Toast style={{ bottom: insets.bottom + SPACE.parts }} />
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   gap: { height: '12%', minHeight: SPACE.tight, flexShrink: 1000, pointerEvents: 'none' },
-  place: { flexShrink: 1, marginHorizontal: SPACE.screen },
+  frame: { flexShrink: 1, marginHorizontal: SPACE.screen },
   card: { flexShrink: 1 },
   content: { gap: SPACE.parts, padding: SPACE.card, paddingBottom: SPACE.screen },
   buttons: { paddingHorizontal: SPACE.card, paddingBottom: SPACE.card },

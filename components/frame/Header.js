@@ -11,11 +11,11 @@ export function Header({ title, caption, closes, children }) {
         <BackButton closes={closes} />
       </View>
       {title ? (
-        <AppText type="title" role="heading" isCentered numberOfLines={2} style={styles.words}>
+        <AppText type="title" role="heading" isCentered numberOfLines={2} style={styles.lines}>
           {title}
         </AppText>
       ) : (
-        <AppText type="heading" color="quiet" numberOfLines={1} style={styles.words}>
+        <AppText type="heading" color="quiet" numberOfLines={1} style={styles.lines}>
           {caption}
         </AppText>
       )}
@@ -32,6 +32,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
   },
   side: { flexDirection: 'row', minWidth: 62 },
-  words: { flex: 1 },
+  lines: { flex: 1 },
   actions: { justifyContent: 'flex-end' },
 });

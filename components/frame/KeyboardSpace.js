@@ -4,12 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 // The part of a screen that the keyboard leaves free. Android needs this too: an edge-to-edge
 // window is not resized for the keyboard.
-export function KeyboardSpace({ startsLow, children }) {
+export function KeyboardSpace({ isBelowStatusBar, children }) {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(window.height);
   // The keyboard is measured from the top of the window, and covers the home bar's inset.
-  const offset = (startsLow ? window.height - height : 0) - insets.bottom;
+  const offset = (isBelowStatusBar ? window.height - height : 0) - insets.bottom;
 
   return (
     <KeyboardAvoidingView

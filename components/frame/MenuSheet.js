@@ -16,6 +16,7 @@ export function MenuSheet({ title, message, choices, onClose }) {
             label={choice.title}
             leading={<IconTile icon={icon} color={color} />}
             color={color}
+            detailLines={3}
             {...choice}
           />
         ))}

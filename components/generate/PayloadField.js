@@ -7,15 +7,13 @@ import { TYPE } from '../../constants/typography';
 import { TEXT } from '../../locales/en';
 import { TextField } from '../forms/TextField';
 
-// Everything that lets a keyboard rewrite what was typed. On iOS, only the ASCII keyboard leaves
-// quotes and dashes alone.
+// Everything that lets a keyboard rewrite what was typed.
 const VERBATIM = {
   autoCapitalize: 'none',
   autoComplete: 'off',
   autoCorrect: false,
   spellCheck: false,
   smartInsertDelete: false,
-  keyboardType: Platform.OS === 'ios' ? 'ascii-capable' : 'default',
 };
 
 export function PayloadField({ code, onChange }) {
@@ -33,6 +31,7 @@ export function PayloadField({ code, onChange }) {
       error={problem && TEXT.generate.errors[problem.cause](problem, formatLabel(code))}
       errorDetail={problem?.character && TEXT.generate.culprit(problem.character)}
       style={[styles.input, problem && styles.makesRoomForError]}
+      keyboardType={format === 'code128' && Platform.OS === 'ios' ? 'ascii-capable' : 'default'}
       {...VERBATIM}
     />
   );

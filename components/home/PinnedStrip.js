@@ -42,5 +42,5 @@ export function PinnedStrip() {
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -SPACE.screen },
   pins: { gap: SPACE.tight, paddingHorizontal: SPACE.screen },
-  pin: { maxWidth: 240, justifyContent: 'center', borderRadius: RADIUS.list },
+  pin: { width: 200, justifyContent: 'center', borderRadius: RADIUS.list },
 });

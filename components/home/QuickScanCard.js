@@ -16,7 +16,7 @@ export function QuickScanCard({ onPress }) {
       style={[styles.card, { backgroundColor: colors.accentFill }]}
     >
       <Icon name="scan-outline" size={36} color="onAccent" />
-      <View style={styles.words}>
+      <View style={styles.lines}>
         <AppText type="title" color="onAccent">
           {TEXT.scan.quickTitle}
         </AppText>
@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     padding: SPACE.card,
     borderRadius: RADIUS.card,
   },
-  words: { flex: 1, gap: 2 },
+  lines: { flex: 1, gap: 2 },
 });

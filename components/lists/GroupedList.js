@@ -1,8 +1,8 @@
 import { SectionList } from 'react-native';
 import { useVisibleRows, VisibleRowsContext } from '../../contexts/VisibleRowsContext';
-import { useListProps } from '../../hooks/useListProps';
 import { CardSlice } from './CardSlice';
 import { SectionHeading } from './SectionHeading';
+import { useListProps } from './useListProps';
 
 function renderItem({ item, index, section }) {
   return (

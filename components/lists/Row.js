@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { HEIGHT, SPACE } from '../../constants/sizes';
 import { AppText } from '../basics/AppText';
+import { FittedText } from '../basics/FittedText';
 import { Icon } from '../basics/Icon';
 import { Touchable } from '../basics/Touchable';
 
@@ -8,8 +9,9 @@ export const CHEVRON = <Icon name="chevron-forward" size={18} color="quiet" />;
 
 export function Row({
   title,
-  titleLines = 3,
+  titleLines = 2,
   detail,
+  detailLines = 1,
   label = [title, detail].filter(Boolean).join(', '),
   color,
   detailColor = 'quiet',
@@ -21,12 +23,10 @@ export function Row({
   return (
     <Touchable label={label} style={[styles.row, detail && styles.twoLines, style]} {...props}>
       {leading}
-      <View style={styles.words}>
-        <AppText color={color} numberOfLines={titleLines}>
-          {title}
-        </AppText>
-        {detail && (
-          <AppText type="detail" color={detailColor} numberOfLines={3}>
+      <View style={styles.lines}>
+        <FittedText text={title} lines={titleLines} color={color} />
+        {Boolean(detail) && (
+          <AppText type="detail" color={detailColor} numberOfLines={detailLines}>
             {detail}
           </AppText>
         )}
@@ -38,13 +38,14 @@ export function Row({
 
 const styles = StyleSheet.create({
   row: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.parts,
     minHeight: HEIGHT.row,
     paddingHorizontal: SPACE.parts,
-    paddingVertical: 10,
+    paddingVertical: 5,
   },
   twoLines: { minHeight: HEIGHT.twoLineRow },
-  words: { flexGrow: 1, flexShrink: 1 },
+  lines: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { StyleSheet } from 'react-native';
-import { HEIGHT, RADIUS } from '../../constants/sizes';
+import { HEIGHT } from '../../constants/sizes';
 import { TYPE } from '../../constants/typography';
 import { useColors } from '../../contexts/PaletteContext';
 import { TEXT } from '../../locales/en';
@@ -31,5 +31,5 @@ export function CategoryPicker({ categories, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  picker: { minHeight: HEIGHT.field, borderWidth: 0, borderRadius: RADIUS.field },
+  picker: { minHeight: HEIGHT.field },
 });

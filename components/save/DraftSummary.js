@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { useDrawing } from '../../hooks/useDrawing';
+import { useRedraw } from '../../hooks/useRedraw';
 import { TEXT } from '../../locales/en';
 import { Notice } from '../basics/Notice';
 import { CodePreview } from '../codes/CodePreview';
@@ -7,11 +7,11 @@ import { FormatBadge } from '../codes/FormatBadge';
 import { PayloadText } from '../codes/PayloadText';
 
 export function DraftSummary({ draft, duplicate }) {
-  const drawing = useDrawing(draft, 'now');
+  const { status, drawing } = useRedraw(draft, 'now');
 
   return (
     <>
-      {drawing === null ? (
+      {status === 'refused' ? (
         <Notice kind="caution" message={TEXT.code.cantRedraw} detail={TEXT.code.keepOriginal} />
       ) : (
         <CodePreview code={draft} drawing={drawing} />

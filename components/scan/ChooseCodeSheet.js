@@ -1,7 +1,7 @@
 import { formatLabel } from '../../codes/formats';
 import { readableText } from '../../codes/payload';
-import { toOneLine } from '../../codes/text';
 import { TEXT } from '../../locales/en';
+import { toOneLine } from '../../text/names';
 import { CodeRow } from '../codes/CodeRow';
 import { Sheet } from '../frame/Sheet';
 import { GroupedList } from '../lists/GroupedList';

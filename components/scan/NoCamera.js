@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useDevice } from '../../contexts/DeviceContext';
 import { TEXT } from '../../locales/en';
 import { Button } from '../basics/Button';
@@ -8,6 +8,7 @@ import { EmptyState } from '../basics/EmptyState';
 export function NoCamera({ isDenied, onRetry }) {
   const { openSettings } = useDevice();
   const router = useRouter();
+  const params = useLocalSearchParams();
 
   return (
     <EmptyState
@@ -23,7 +24,7 @@ export function NoCamera({ isDenied, onRetry }) {
       <Button
         kind="plain"
         title={TEXT.generate.title}
-        onPress={() => router.replace('/generate')}
+        onPress={() => router.replace({ pathname: '/generate', params })}
       />
     </EmptyState>
   );

@@ -12,13 +12,18 @@ export function ResultSheet({ code, onSave, onDone, onClose }) {
   const copy = useCopy();
   const obstacle = whyUnsavable(code);
 
+  function finish() {
+    onClose();
+    onDone();
+  }
+
   const footer = (
     <>
       <Button title={TEXT.actions.copy} icon="copy-outline" onPress={() => copy(code)} />
       <ButtonRow
         buttons={[
           { title: TEXT.scan.save, kind: 'second', disabled: Boolean(obstacle), onPress: onSave },
-          { title: TEXT.actions.done, kind: 'second', onPress: onDone },
+          { title: TEXT.actions.done, kind: 'second', onPress: finish },
         ]}
       />
       <Button kind="plain" title={TEXT.scan.again} onPress={onClose} />

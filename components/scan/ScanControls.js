@@ -19,6 +19,7 @@ export function ScanControls({ picture, torch, showsTorch }) {
       />
       {showsTorch && (
         <IconButton
+          repeats
           role="switch"
           aria-checked={torch.isOn}
           label={TEXT.scan.torch}

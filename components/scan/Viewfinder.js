@@ -3,16 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { CAMERA_TYPES } from '../../codes/formats';
 import { readScan } from '../../codes/readScan';
 import { useDevice } from '../../contexts/DeviceContext';
+import { useHasLasted, useTimeout } from '../../hooks/useTimeout';
 import { FramingGuide } from './FramingGuide';
 
 const SCANNER_SETTINGS = { barcodeTypes: CAMERA_TYPES };
 // Time to see the frozen picture, and for the camera to stop: until then iOS gives no haptics.
 const FREEZE_MS = 300;
+// Tearing down one Android camera also unbinds another that mounts in the same commit.
+const MOUNT_DELAY_MS = 30;
+// Android reports no error for a camera that is busy.
+const START_LIMIT_MS = 5000;
 
 // Runs the camera for one read. To read again, mount a new one.
 export function Viewfinder({ gate, isPaused, isTorchOn, onRead, onFailure }) {
   const { camera, vibrate } = useDevice();
   const cameraRef = useRef(null);
+  const isMounted = useHasLasted(true, MOUNT_DELAY_MS);
   const [isReady, setReady] = useState(false);
   const [read, setRead] = useState(null);
   const isFrozen = isPaused || read !== null;
@@ -23,6 +29,8 @@ export function Viewfinder({ gate, isPaused, isTorchOn, onRead, onFailure }) {
   });
 
   useEffect(() => gate.reopen(Date.now()), [gate]);
+
+  useTimeout(onFailure, isReady || isFrozen ? null : START_LIMIT_MS);
 
   // `active` stops only the iOS camera, and `pausePreview` only the Android one.
   useEffect(() => {
@@ -43,17 +51,19 @@ export function Viewfinder({ gate, isPaused, isTorchOn, onRead, onFailure }) {
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <camera.CameraView
-        ref={cameraRef}
-        active={!isFrozen}
-        // On iOS a torch that is on before the camera is ready stays dark.
-        enableTorch={isTorchOn && isReady}
-        barcodeScannerSettings={SCANNER_SETTINGS}
-        onBarcodeScanned={onBarcodeScanned}
-        onCameraReady={() => setReady(true)}
-        onMountError={onFailure}
-        style={StyleSheet.absoluteFill}
-      />
+      {isMounted && (
+        <camera.CameraView
+          ref={cameraRef}
+          active={!isFrozen}
+          // On iOS a torch that is on before the camera is ready stays dark.
+          enableTorch={isTorchOn && isReady && !isFrozen}
+          barcodeScannerSettings={SCANNER_SETTINGS}
+          onBarcodeScanned={onBarcodeScanned}
+          onCameraReady={() => setReady(true)}
+          onMountError={onFailure}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <FramingGuide isLocked={isFrozen} />
     </View>
   );

@@ -1,29 +1,26 @@
 import { useRouter } from 'expo-router';
+import { useState } from 'react';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useChange } from '../../hooks/useChange';
 import { TEXT } from '../../locales/en';
 import { addStory } from '../../store/changes/stories';
+import { NAME_FIELD } from '../forms/fields';
 import { TextDialog } from '../forms/TextDialog';
 
 export function NewStoryDialog({ onClose }) {
   const { newId } = useDevice();
   const save = useChange();
   const router = useRouter();
-
-  async function create(name) {
-    const id = newId();
-    const isSaved = await save(addStory, { id, name });
-    if (isSaved) router.navigate(`/story/${id}/edit`);
-    return isSaved;
-  }
+  const [id] = useState(newId);
 
   return (
     <TextDialog
       title={TEXT.stories.newTitle}
-      kind="name"
+      field={NAME_FIELD}
       placeholder={TEXT.stories.placeholder}
       saveTitle={TEXT.actions.create}
-      onSave={create}
+      onSave={(name) => save(addStory, { id, name })}
+      onSaved={() => router.navigate(`/story/${id}/edit`)}
       onClose={onClose}
     />
   );

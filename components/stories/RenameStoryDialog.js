@@ -1,6 +1,7 @@
 import { useChange } from '../../hooks/useChange';
 import { TEXT } from '../../locales/en';
 import { renameStory } from '../../store/changes/stories';
+import { NAME_FIELD } from '../forms/fields';
 import { TextDialog } from '../forms/TextDialog';
 
 export function RenameStoryDialog({ story, onClose }) {
@@ -8,7 +9,7 @@ export function RenameStoryDialog({ story, onClose }) {
   return (
     <TextDialog
       title={TEXT.stories.renameTitle}
-      kind="name"
+      field={NAME_FIELD}
       initial={story.name}
       onSave={(name) => save(renameStory, { id: story.id, name })}
       onClose={onClose}

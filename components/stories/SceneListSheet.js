@@ -1,37 +1,51 @@
+import { FlatList } from 'react-native';
 import { useColors } from '../../contexts/PaletteContext';
+import { useVisibleRows, VisibleRowsContext } from '../../contexts/VisibleRowsContext';
 import { TEXT } from '../../locales/en';
 import { Icon } from '../basics/Icon';
 import { Sheet } from '../frame/Sheet';
-import { GroupedList } from '../lists/GroupedList';
+import { CardSlice } from '../lists/CardSlice';
+import { useEvenRows } from '../lists/useEvenRows';
+import { useListProps } from '../lists/useListProps';
 import { SceneRow } from './SceneRow';
 
 export function SceneListSheet({ scenes, currentIndex, onChoose, onClose }) {
   const colors = useColors();
+  const visibleRows = useVisibleRows();
+  const listProps = useListProps(visibleRows);
+  const { listRef, rowHeight, getItemLayout } = useEvenRows(scenes, scenes[currentIndex].id);
 
   function choose(index) {
     onClose();
     onChoose(index);
   }
 
-  function renderRow(scene, index) {
+  function renderItem({ item, index }) {
     const isCurrent = index === currentIndex;
     return (
-      <SceneRow
-        scene={scene}
-        index={index}
-        aria-selected={isCurrent}
-        trailing={isCurrent && <Icon name="checkmark" color="accent" />}
-        onPress={() => choose(index)}
-        style={isCurrent && { backgroundColor: colors.accentTint }}
-      />
+      <CardSlice index={index} count={scenes.length} style={{ height: rowHeight }}>
+        <SceneRow
+          scene={item}
+          index={index}
+          aria-selected={isCurrent}
+          trailing={isCurrent && <Icon name="checkmark" color="accent" />}
+          onPress={() => choose(index)}
+          style={isCurrent && { backgroundColor: colors.accentTint }}
+        />
+      </CardSlice>
     );
   }
 
-  return (
-    <Sheet
-      title={TEXT.scene.heading}
-      onClose={onClose}
-      list={<GroupedList sections={[{ data: scenes, renderRow }]} />}
-    />
+  const list = (
+    <VisibleRowsContext value={visibleRows}>
+      <FlatList
+        {...listProps}
+        ref={listRef}
+        data={scenes}
+        renderItem={renderItem}
+        getItemLayout={getItemLayout}
+      />
+    </VisibleRowsContext>
   );
+  return <Sheet title={TEXT.scene.heading} onClose={onClose} list={list} />;
 }

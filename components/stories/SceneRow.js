@@ -4,8 +4,7 @@ import { NumberBadge } from '../basics/NumberBadge';
 import { CodeThumbnail } from '../codes/CodeThumbnail';
 import { Row } from '../lists/Row';
 
-// `noteOffer` stands in for a missing note, where one can be added.
-export function SceneRow({ scene, index, noteOffer, ...props }) {
+export function SceneRow({ scene, index, notePlaceholder, ...props }) {
   const { id, code, note } = scene;
   const picture = (
     <View>
@@ -17,9 +16,11 @@ export function SceneRow({ scene, index, noteOffer, ...props }) {
   return (
     <Row
       title={code.title}
-      detail={note || noteOffer}
+      titleLines={note ? 1 : 2}
+      detail={note || notePlaceholder}
+      detailLines={note ? 2 : 1}
       detailColor={note ? 'quiet' : 'accent'}
-      label={TEXT.scene.label(index + 1, code.title, note || noteOffer)}
+      label={TEXT.scene.label(index + 1, code.title, note || notePlaceholder)}
       leading={picture}
       {...props}
     />

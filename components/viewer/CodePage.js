@@ -1,86 +1,108 @@
 import { memo } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { fitDrawing } from '../../codes/fitDrawing';
-import { formatLabel, FORMATS } from '../../codes/formats';
-import { PAPER } from '../../constants/colors';
-import { RADIUS, SPACE } from '../../constants/sizes';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACE } from '../../constants/sizes';
+import { useFontScale } from '../../hooks/useFontScale';
 import { TEXT } from '../../locales/en';
-import { AppText } from '../basics/AppText';
+import { Button } from '../basics/Button';
+import { FittedText } from '../basics/FittedText';
 import { Notice } from '../basics/Notice';
-import { CodeImage } from '../codes/CodeImage';
+import { ScrollWithCue } from '../basics/ScrollWithCue';
 import { DrawingSpinner } from '../codes/DrawingSpinner';
 import { PayloadText } from '../codes/PayloadText';
-import { codeSpace, titleSpace } from './codeSpace';
+import { NoteCard } from './NoteCard';
+import { fitOnPage, titleSpace } from './pageLayout';
+import { TappableCode } from './TappableCode';
+import { UnderCode } from './UnderCode';
+import { useFullScreenFit } from './useFullScreenFit';
 
-const ROOM_FOR_A_FLAT_CODE = 160;
+const ROOM_FOR_A_FLAT_CODE = 140;
 
-// One code at full size. Only the text under it scrolls, so the code stays in front of the reader.
-export const CodePage = memo(function CodePage({ code, note, drawing, size, isSmall }) {
-  const { scale: pixelRatio, fontScale } = useWindowDimensions();
-  const { isLinear } = FORMATS[code.format];
+// One code, as large as `display` asks: 'small', 'normal' or 'fullScreen'. Only the text under it
+// scrolls, so the code stays in front of the reader.
+export const CodePage = memo(function CodePage({ page, redraw, size, display, onDisplayChange }) {
+  const { code, note } = page;
+  const { status, drawing } = redraw;
+  const { scale: pixelRatio } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const fullScreenFit = useFullScreenFit(drawing);
+
+  if (display === 'fullScreen' && fullScreenFit) {
+    return (
+      <TappableCode
+        code={code}
+        drawing={drawing}
+        fit={fullScreenFit}
+        hint={TEXT.code.exitFullScreen}
+        onPress={() => onDisplayChange('normal')}
+        style={[styles.fullScreen, { paddingTop: fullScreenFit.top }]}
+      />
+    );
+  }
+
   const title = titleSpace(fontScale);
-  const space = codeSpace(size, { code, hasNote: Boolean(note), fontScale });
-  const fit = drawing && fitDrawing(drawing, space, { pixelRatio, isSmall });
-  const isDrawing = drawing === undefined;
-  const isRefused = !isDrawing && !fit;
+  const isSmall = display === 'small';
+  const fit = drawing && fitOnPage(drawing, size, { pixelRatio, fontScale, isSmall });
+  const showFullScreen = () => onDisplayChange('fullScreen');
 
   return (
     <>
-      <View style={[styles.title, { minHeight: title.height }]}>
-        <AppText type="codeTitle" role="heading" isCentered numberOfLines={title.lines}>
-          {code.title}
-        </AppText>
+      <View style={[styles.title, { height: title.height }]}>
+        <FittedText
+          text={code.title}
+          lines={title.lines}
+          type="codeTitle"
+          role="heading"
+          isCentered
+        />
       </View>
-      {isDrawing && <DrawingSpinner />}
+      {status === 'waiting' && <DrawingSpinner />}
       {fit && (
-        <View
-          accessible
-          role="img"
-          aria-label={TEXT.code.label(code.title, formatLabel(code))}
-          accessibilityIgnoresInvertColors
-          style={[
-            styles.code,
-            isLinear && styles.bars,
-            { minHeight: Math.min(ROOM_FOR_A_FLAT_CODE, space.height) },
-          ]}
-        >
-          <CodeImage drawing={drawing} {...fit} />
-        </View>
+        <TappableCode
+          code={code}
+          drawing={drawing}
+          fit={fit}
+          hint={TEXT.code.fullScreen}
+          onPress={showFullScreen}
+          style={styles.code}
+        />
       )}
-      <ScrollView
-        alwaysBounceVertical={false}
-        persistentScrollbar
-        style={styles.below}
-        contentContainerStyle={styles.belowContent}
-      >
-        {isRefused && (
-          <>
-            <Notice
-              kind="caution"
-              message={TEXT.code.cantRedraw}
-              detail={drawing ? TEXT.code.tooLargeForScreen : TEXT.code.useOriginal}
-            />
-            <PayloadText code={code} smallest="payloadMedium" isCentered />
-          </>
-        )}
-        {fit && isLinear && <PayloadText code={code} type="payloadMedium" isCentered />}
-        {Boolean(note) && (
-          <View style={styles.note}>
-            <AppText type="note" isCentered>
-              {note}
-            </AppText>
-          </View>
-        )}
-      </ScrollView>
+      {status !== 'waiting' && (
+        <ScrollWithCue contentContainerStyle={styles.below}>
+          {!fit && fullScreenFit && <NeedsFullScreen onPress={showFullScreen} />}
+          {!fit && !fullScreenFit ? (
+            <CantRedraw code={code} note={note} isTooLarge={status === 'drawn'} />
+          ) : (
+            <UnderCode code={code} note={note} />
+          )}
+        </ScrollWithCue>
+      )}
     </>
   );
 });
 
+function NeedsFullScreen({ onPress }) {
+  return (
+    <>
+      <Notice kind="info" message={TEXT.code.needsFullScreen} />
+      <Button icon="expand-outline" title={TEXT.code.fullScreen} onPress={onPress} />
+    </>
+  );
+}
+
+function CantRedraw({ code, note, isTooLarge }) {
+  const detail = isTooLarge ? TEXT.code.tooLargeForScreen : TEXT.code.useOriginal;
+  return (
+    <>
+      <Notice kind="caution" message={TEXT.code.cantRedraw} detail={detail} />
+      <NoteCard note={note} />
+      <PayloadText code={code} smallest="payloadMedium" isCentered />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   title: { justifyContent: 'center', paddingHorizontal: SPACE.screen },
-  code: { alignSelf: 'center', justifyContent: 'center' },
-  bars: { justifyContent: 'flex-end' },
-  below: { flex: 1 },
-  belowContent: { gap: SPACE.screen, paddingHorizontal: SPACE.screen, paddingVertical: 4 },
-  note: { padding: SPACE.screen, borderRadius: RADIUS.list, backgroundColor: PAPER.field },
+  code: { minHeight: ROOM_FOR_A_FLAT_CODE },
+  fullScreen: { flex: 1, justifyContent: 'flex-start' },
+  below: { gap: SPACE.tight, paddingHorizontal: SPACE.screen, paddingVertical: 4 },
 });

@@ -1,46 +1,60 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useDrawing } from '../../hooks/useDrawing';
-import { usePagerWindow } from '../../hooks/usePagerWindow';
+import { useLayoutEffect, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { createStore, useStore } from 'zustand';
+import { useRedraw } from '../../hooks/useRedraw';
 import { CodePage } from './CodePage';
 import { ControlledPager } from './ControlledPager';
 
-export function CodePager({ pages, index, isSmall, onIndexChange }) {
-  const { start, windowPages, settle } = usePagerWindow(pages, index);
-  const [size, setSize] = useState(null);
-  const position = index - start;
+// The pager gets a slot for every page, and only the current one and its neighbours are filled.
+// Slots follow a store, so that a swipe renders those three however many there are.
+export function CodePager({ pages, index, onIndexChange, display, onDisplayChange }) {
+  const [store] = useState(() => createStore(() => ({ size: null, isSettled: true })));
+  // The pager cannot be trusted to stay on its page when its children change.
+  const order = useMemo(() => pages.map((page) => page.id).join(), [pages]);
+  const slots = useMemo(
+    () =>
+      pages.map((page, position) => (
+        <Slot key={page.id} store={store} page={page} position={position} />
+      )),
+    [pages, store],
+  );
+
+  useLayoutEffect(() => {
+    store.setState({ index, display, onDisplayChange });
+  }, [store, index, display, onDisplayChange]);
 
   return (
     <ControlledPager
-      // The pager cannot be trusted to keep its place when its children change.
-      key={windowPages.map((page) => page.id).join()}
-      position={position}
-      onPositionChange={(swipedTo) => onIndexChange(start + swipedTo)}
-      onSettle={settle}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      key={order}
+      position={index}
+      onPositionChange={onIndexChange}
+      onSettledChange={(isSettled) => store.setState({ isSettled })}
+      onResize={(size) => store.setState({ size })}
     >
-      {windowPages.map((page, place) => (
-        <View
-          key={page.id}
-          collapsable={false}
-          aria-hidden={place !== position}
-          style={styles.slot}
-        >
-          {size && Math.abs(place - position) <= 1 && (
-            <DrawnPage page={page} isCurrent={place === position} size={size} isSmall={isSmall} />
-          )}
-        </View>
-      ))}
+      {slots}
     </ControlledPager>
   );
 }
 
-// Kept apart from CodePage, so that becoming current does not render a drawn page again.
-function DrawnPage({ page, isCurrent, ...props }) {
-  const drawing = useDrawing(page.code, isCurrent ? 'now' : 'ahead');
-  return <CodePage code={page.code} note={page.note} drawing={drawing} {...props} />;
+function Slot({ store, page, position, style }) {
+  const state = useStore(store, (all) => (Math.abs(all.index - position) <= 1 ? all : null));
+  if (!state?.size) return null;
+  return <FilledSlot {...state} page={page} isCurrent={state.index === position} style={style} />;
 }
 
-const styles = StyleSheet.create({
-  slot: { width: '100%', height: '100%' },
-});
+function FilledSlot({ page, isCurrent, isSettled, size, display, onDisplayChange, style }) {
+  const whenNeighbour = isSettled ? 'ahead' : 'never';
+  const redraw = useRedraw(page.code, isCurrent ? 'now' : whenNeighbour);
+
+  return (
+    <View aria-hidden={!isCurrent} collapsable={false} style={style}>
+      <CodePage
+        page={page}
+        redraw={redraw}
+        size={size}
+        display={display}
+        onDisplayChange={onDisplayChange}
+      />
+    </View>
+  );
+}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { TEXT } from '../../locales/en';
 import { AppText } from '../basics/AppText';
+import { FittedText } from '../basics/FittedText';
 import { Icon } from '../basics/Icon';
 
 export function PageCount({ index, count, icon, caption }) {
@@ -12,11 +13,7 @@ export function PageCount({ index, count, icon, caption }) {
         </AppText>
         {icon && <Icon name={icon} size={14} color="quiet" />}
       </View>
-      {caption && (
-        <AppText type="detail" color="quiet" isCentered numberOfLines={1}>
-          {caption}
-        </AppText>
-      )}
+      {caption && <FittedText text={caption} lines={1} type="detail" color="quiet" isCentered />}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { formatLabel, FORMATS } from '../../codes/formats';
 import { SAMPLE_CODES } from '../samples/sampleCodes';
 import { SAMPLE_SCRAPBOOK } from '../samples/sampleScrapbook';
 import { usePreview } from './previewState';
+import { spareFile } from './spareFile';
 
 const CAMERAS = {
   working: 'Works',
@@ -29,9 +30,10 @@ function printSample({ format, payload }) {
   return new Blob([sized], { type: 'image/svg+xml' });
 }
 
-function replaceScrapbook(documents) {
+async function replaceScrapbook(documents) {
   const hasData = localStorage.length > 0;
   if (hasData && !window.confirm('Replace what the preview has saved?')) return;
+  await spareFile.write('');
   localStorage.clear();
   for (const [key, value] of Object.entries(documents)) {
     localStorage.setItem(key, JSON.stringify(value));

@@ -24,6 +24,37 @@
     0 0 0 1px #8884,
     0 20px 60px #0003;
 }
+/* The notch and the home bar. */
+@media (min-height: 740px) {
+  .phone::before,
+  .phone::after {
+    content: '';
+    position: absolute;
+    z-index: 1;
+    left: calc(50% - 70px);
+    width: 140px;
+    pointer-events: none;
+  }
+  .phone::before {
+    height: 32px;
+    border-radius: 0 0 18px 18px;
+    background: black;
+    box-shadow: 0 0 0 1px #8884;
+  }
+  .phone::after {
+    bottom: 8px;
+    height: 5px;
+    border-radius: 3px;
+    background: #808080;
+  }
+}
+/* A phone draws neither of these. */
+.phone :is(input, textarea) {
+  outline: none;
+}
+.phone select {
+  border: 0;
+}
 
 .panel {
   display: grid;
@@ -71,6 +102,7 @@
 }
 .tab {
   position: fixed;
+  z-index: 2;
   top: 0;
   padding: 0 12px;
   border: 0;
@@ -113,6 +145,10 @@
   position: relative;
   display: flex;
   height: 100%;
+}
+.page {
+  position: relative;
+  flex: 0 0 100%;
 }
 .track.glides {
   transition: left 200ms ease-out;
@@ -168,6 +204,7 @@
   }
   .panel {
     position: fixed;
+    z-index: 2;
     inset: 0;
     width: auto;
     padding: 16px;

@@ -5,6 +5,8 @@ import { CameraStandIn, useCameraPermissions } from './CameraStandIn';
 import { PagerStandIn } from './PagerStandIn';
 import { pictures } from './pictures';
 import { usePreview } from './previewState';
+import { SafeAreaStandIn } from './SafeAreaStandIn';
+import { spareFile } from './spareFile';
 
 const { getState, setState } = usePreview;
 
@@ -37,6 +39,7 @@ export const standIns = {
   },
   confirm,
   copyText,
+  Host: SafeAreaStandIn,
   keepAwake: {
     hold: async () => setState({ isAwake: true }),
     release: async () => setState({ isAwake: false }),
@@ -46,6 +49,7 @@ export const standIns = {
   openSettings: async () => setState({ isPanelOpen: true }),
   Pager: PagerStandIn,
   pictures,
+  spareFile,
   storage,
   vibrate: async () => setState(({ vibrations }) => ({ vibrations: vibrations + 1 })),
 };

@@ -1,7 +1,8 @@
+import { updateAppState } from '../lists';
 import { resumeScene, scenesIn } from '../selectors';
 
-function updateAppState(scrapbook, fields) {
-  return { ...scrapbook, appState: { ...scrapbook.appState, ...fields } };
+export function dismissRecovery(scrapbook) {
+  return updateAppState(scrapbook, { wasRestored: undefined, unreadableCount: undefined });
 }
 
 export function rememberTorch(scrapbook, { torchLastOn }) {

@@ -1,6 +1,5 @@
-import { toOneLine } from '../../codes/text';
+import { findByName, toOneLine } from '../../text/names';
 import { addRecords, byId, keep, removeRecord, updateRecord } from '../lists';
-import { findByName } from '../names';
 import { codesIn, findCategory } from '../selectors';
 
 export function addCategory(scrapbook, { name }, { newId, now }) {

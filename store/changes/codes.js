@@ -1,4 +1,4 @@
-import { toOneLine } from '../../codes/text';
+import { toOneLine } from '../../text/names';
 import { removeRecord, updateRecord } from '../lists';
 import { findCode } from '../selectors';
 import { fileCodes } from './categories';

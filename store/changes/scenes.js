@@ -13,11 +13,6 @@ export function deleteScene(scrapbook, { id }) {
   return removeRecord(scrapbook, 'scenes', id);
 }
 
-function restoreScene(scrapbook, { id, storyId, codeId, note, sortIndex }) {
-  return placeRecord(scrapbook, 'scenes', { id, storyId, codeId, note }, sortIndex);
-}
-
-// `scenes` are in the order they were deleted, so the last goes back first.
-export function restoreScenes(scrapbook, { scenes }) {
-  return scenes.reduceRight(restoreScene, scrapbook);
+export function restoreScene(scrapbook, { scene }) {
+  return placeRecord(scrapbook, 'scenes', scene, scene.sortIndex);
 }

@@ -1,4 +1,4 @@
-import { toOneLine } from '../../codes/text';
+import { toOneLine } from '../../text/names';
 import { addRecords, removeRecord, updateRecord } from '../lists';
 
 export function addStory(scrapbook, { id, name }, { now }) {

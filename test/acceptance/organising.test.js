@@ -3,7 +3,7 @@ import { answerAlert, button, launch, swipeLeft, tap } from '../support/app';
 import { readShownCode } from '../support/shownCode';
 
 test('Category swiping', async () => {
-  await launch({ categories: { Cards: ['First', 'Second', 'Third'] } });
+  await launch({ categories: { Cards: ['First', 'Second', 'Third'], Travel: ['Flight'] } });
   await tap('Cards, 3 codes');
   await tap('Second, QR');
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { button, cameraView, launch, scan, startCamera, tap, type, wait } from '../support/app';
+import { button, launch, tap, type, wait } from '../support/app';
+import { cameraView, scan, startCamera } from '../support/camera';
 import { readShownCode } from '../support/shownCode';
 
 test('Empty first launch', async () => {

@@ -1,4 +1,4 @@
-import { drawCode, recallDrawing } from '../../codes/drawCode';
+import { drawCode, recallRedraw } from '../../codes/drawCode';
 import { watchEncoder } from '../support/encoder';
 import { readSvg } from '../support/readBack';
 
@@ -52,5 +52,5 @@ test('old drawings are forgotten', () => {
 
   for (let number = 0; number < 500; number += 1) drawCode({ ...first, payload: `${number}` });
 
-  expect(recallDrawing(first)).toBeUndefined();
+  expect(recallRedraw(first).status).toBe('waiting');
 });

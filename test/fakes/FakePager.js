@@ -6,9 +6,12 @@ import {
   useImperativeHandle,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-const PAGE_SIZE = { width: 390, height: 630 };
+// What the app's header and footer take.
+const CHROME_HEIGHT = 132;
+const REPORT_MS = 200;
 
 // The real pager wraps and restyles every child on each render, which the benchmark must pay for.
 function wrapPage(child) {
@@ -16,35 +19,45 @@ function wrapPage(child) {
   return <View>{cloneElement(child, { style })}</View>;
 }
 
-// Like the real pager, it mounts every child, reads `initialPage` once, reports each page that it
-// arrives on and stops at both ends.
-export function FakePager({ ref, initialPage, children, ...handlers }) {
-  const [position, setPosition] = useState(initialPage);
+export function FakePager({ children, ...props }) {
+  return <NativePager {...props}>{Children.map(children, wrapPage)}</NativePager>;
+}
 
-  function select(target) {
-    setPosition(target);
-    handlers.onPageSelected({ nativeEvent: { position: target } });
-  }
+// Like the real pager, it mounts every child, reads `initialPage` once and stops at both ends. It
+// reports each page that it arrives on, and takes a moment to report one that it was sent to.
+function NativePager({ ref, initialPage, children, ...handlers }) {
+  const [position, setPosition] = useState(initialPage);
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const pageHeight = height - top - bottom - CHROME_HEIGHT;
+
+  const report = (page) => handlers.onPageSelected({ nativeEvent: { position: page } });
+  const reportState = (pageScrollState) =>
+    handlers.onPageScrollStateChanged({ nativeEvent: { pageScrollState } });
 
   function onSwipe(step) {
     const target = position + step;
-    if (target >= 0 && target < Children.count(children)) select(target);
+    reportState('dragging');
+    if (target < 0 || target >= children.length) return;
+    setPosition(target);
+    report(target);
   }
 
-  const onSettle = () =>
-    handlers.onPageScrollStateChanged({ nativeEvent: { pageScrollState: 'idle' } });
-
-  const appear = useEffectEvent(() => {
-    handlers.onLayout({ nativeEvent: { layout: PAGE_SIZE } });
-    handlers.onPageSelected({ nativeEvent: { position } });
-  });
-
+  const layOut = useEffectEvent((layout) => handlers.onLayout({ nativeEvent: { layout } }));
+  const appear = useEffectEvent(() => report(position));
+  useEffect(() => layOut({ width, height: pageHeight }), [width, pageHeight]);
   useEffect(() => appear(), []);
-  useImperativeHandle(ref, () => ({ setPageWithoutAnimation: select }));
+
+  useImperativeHandle(ref, () => ({
+    setPageWithoutAnimation(target) {
+      setPosition(target);
+      setTimeout(() => report(target), REPORT_MS);
+    },
+  }));
 
   return (
-    <View testID="pager" position={position} onSwipe={onSwipe} onSettle={onSettle}>
-      {Children.map(children, wrapPage)}
+    <View testID="pager" position={position} onSwipe={onSwipe} onSettle={() => reportState('idle')}>
+      {children}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useImperativeHandle, useState } from 'react';
+import { useCallback, useImperativeHandle, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { FORMATS } from '../../codes/formats';
 
@@ -11,22 +11,32 @@ export function cameraEvent({ format, payload }) {
 
 // `status` is the permission as the system has it, and `answer` what the owner says when asked.
 export function createFakeCamera({ status = 'granted', answer, hasTorch = true } = {}) {
-  const camera = { status, hasTorch: async () => hasTorch, CameraView, useCameraPermissions };
+  const camera = {
+    status,
+    requests: 0,
+    hasTorch: async () => hasTorch,
+    CameraView,
+    useCameraPermissions,
+  };
 
   async function ask() {
+    camera.requests += 1;
     if (camera.status === 'undetermined') camera.status = answer;
   }
 
   // Like the real hook, it sees a change only when it is told to look.
-  function useCameraPermissions({ request } = {}) {
+  function useCameraPermissions() {
     const [permission, setPermission] = useState(null);
     const refresh = useCallback(async () => {
-      setPermission({ status: camera.status, granted: camera.status === 'granted' });
+      const found = {
+        granted: camera.status === 'granted',
+        canAskAgain: camera.status !== 'denied',
+      };
+      setPermission(found);
+      return found;
     }, []);
-    useEffect(() => {
-      Promise.resolve(request && ask()).then(refresh);
-    }, [request, refresh]);
-    return [permission, () => ask().then(refresh), refresh];
+    const request = useCallback(() => ask().then(refresh), [refresh]);
+    return [permission, request, refresh];
   }
 
   return camera;

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { AppState } from 'react-native';
+import { Fragment } from 'react';
+import { AppState, BackHandler } from 'react-native';
+import { onBackButton } from '../../services/backButton';
 import { createFakeCamera } from './fakeCamera';
 import { FakePager } from './FakePager';
-import { createFakeStorage } from './fakeStorage';
+import { createFakeSpareFile, createFakeStorage } from './fakeStorage';
 
 function fakeAppState() {
   const listeners = new Set();
@@ -15,6 +17,16 @@ function fakeAppState() {
     AppState.currentState = state;
     listeners.forEach((listener) => listener(state));
   };
+}
+
+// An iPhone has no such button, but the same tests run on both.
+function fakeBackButton() {
+  const listeners = new Set();
+  BackHandler.addEventListener = (event, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  };
+  return () => void [...listeners].findLast((takesPress) => takesPress());
 }
 
 // `next` is what the picker will yield: the picture's scan events, an Error, or null to cancel.
@@ -39,31 +51,30 @@ function createFakePictures() {
 }
 
 // The device parts, together with what they have done so far.
-export function createFakePhone({ documents, camera } = {}) {
+export function createFakePhone({ documents, spareCopy, camera } = {}) {
   const set = async (fields) => Object.assign(phone, fields);
 
   const phone = {
     alert: null,
-    backButtonHandler: null,
     clipboard: null,
     isAwake: false,
     isBright: false,
     vibrations: 0,
+    pressBackButton: fakeBackButton(),
     setAppState: fakeAppState(),
 
     brightness: { raise: () => set({ isBright: true }), restore: () => set({ isBright: false }) },
     camera: createFakeCamera(camera),
     confirm: (question) => new Promise((answer) => set({ alert: { ...question, answer } })),
     copyText: (text, options) => set({ clipboard: { text, ...options } }).then(() => true),
+    Host: Fragment,
     keepAwake: { hold: () => set({ isAwake: true }), release: () => set({ isAwake: false }) },
     newId: randomUUID,
-    onBackButton(backButtonHandler) {
-      set({ backButtonHandler });
-      return () => void set({ backButtonHandler: null });
-    },
+    onBackButton,
     openSettings: jest.fn(),
     Pager: FakePager,
     pictures: createFakePictures(),
+    spareFile: createFakeSpareFile(spareCopy),
     storage: createFakeStorage(documents),
     vibrate: () => set({ vibrations: phone.vibrations + 1 }),
   };

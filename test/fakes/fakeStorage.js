@@ -11,9 +11,12 @@ export async function refuse() {
 
 export const takeASecond = () => new Promise((resolve) => setTimeout(resolve, 1000));
 
+export const neverAnswer = () => new Promise(() => {});
+
 function androidBackend(disk) {
   return {
-    read(key) {
+    async read(key, reachDisk) {
+      await reachDisk();
       if (Buffer.byteLength(disk[key] ?? '') > ANDROID_READ_LIMIT) throw new Error('Row too big');
       return disk[key];
     },
@@ -23,19 +26,28 @@ function androidBackend(disk) {
       if (Buffer.byteLength(everything) > ANDROID_DATABASE_LIMIT) throw new Error('Database full');
       disk[key] = text;
     },
+    remove: (key) => delete disk[key],
   };
 }
 
-// iOS caches a value before it writes it.
+// iOS caches a value before it writes it, and forgets a key that it once failed to read.
 function iosBackend(disk) {
   const cache = { ...disk };
   return {
-    read: (key) => cache[key],
+    async read(key, reachDisk) {
+      const text = cache[key];
+      if (text === undefined) return text;
+      delete cache[key];
+      await reachDisk();
+      cache[key] = text;
+      return text;
+    },
     async write(key, text, reachDisk) {
       cache[key] = text;
       await reachDisk();
       disk[key] = text;
     },
+    remove: (key) => delete cache[key] && delete disk[key],
   };
 }
 
@@ -52,11 +64,31 @@ export function createFakeStorage(documents = {}) {
     beforeRead: null,
     beforeWrite: null,
     stored: (key) => JSON.parse(disk[key] ?? '[]'),
-    async getAll(key) {
-      await storage.beforeRead?.(key);
-      return backend.read(key) ?? null;
-    },
+    getAll: async (key) => (await backend.read(key, () => storage.beforeRead?.(key))) ?? null,
     putAll: (key, text) => backend.write(key, text, () => storage.beforeWrite?.(key)),
+    async remove(keys) {
+      for (const key of keys) {
+        if (key in disk) await storage.beforeWrite?.(key);
+        backend.remove(key);
+      }
+    },
   };
   return storage;
+}
+
+export function createFakeSpareFile(text = null) {
+  const file = {
+    text,
+    beforeRead: null,
+    beforeWrite: null,
+    async read() {
+      await file.beforeRead?.();
+      return file.text;
+    },
+    async write(next) {
+      await file.beforeWrite?.();
+      file.text = next;
+    },
+  };
+  return file;
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { takeASecond } from '../fakes/fakeStorage';
-import { answerAlert, button, launch, scan, swipeBack, tap, text, wait } from '../support/app';
+import { answerAlert, button, launch, swipeBack, tap, text, wait } from '../support/app';
+import { scan } from '../support/camera';
 import { editListOrder } from '../support/lists';
 
 const categories = { Travel: ['Flight', 'Train'], Stay: ['Hotel'], Empty: [] };

@@ -1,6 +1,7 @@
 import { idOf } from '../../dev/samples/buildScrapbook';
 import { refuse } from '../fakes/fakeStorage';
-import { answerAlert, button, launch, tap, text, type } from '../support/app';
+import { answerAlert, button, launch, swipeBack, tap, text, type } from '../support/app';
+import { scan } from '../support/camera';
 import { editListOrder } from '../support/lists';
 
 const categories = { Travel: ['Flight', 'Train'], Cartões: ['Gym'], Empty: [] };
@@ -32,6 +33,12 @@ describe('a new category', () => {
     await create('Concerts 🎵');
 
     expect(button('Concerts 🎵, 0 codes')).toBeOnTheScreen();
+  });
+
+  test('is reported, since it may be off screen', async () => {
+    await create('Concerts');
+
+    expect(text(/^“Concerts” added/)).toBeOnTheScreen();
   });
 
   test.each([' CARTÕES ', 'carto\u0303es'])('named %j is refused as a twin', async (name) => {
@@ -160,6 +167,29 @@ describe("in a category's edit mode", () => {
     expect(phone.alert.message).toContain(warning);
   });
 
+  test('editing ends with the last code', async () => {
+    await launch({ route: `/category/${idOf('Cartões')}`, categories });
+    await tap('Edit');
+    await tap('Options for Gym');
+    await tap('Delete');
+    await answerAlert('Delete');
+
+    await tap('Scan');
+    await scan({ format: 'qr', payload: 'ticket' });
+    await tap('Save');
+    await tap('Close');
+
+    expect(button('Edit')).toBeOnTheScreen();
+  });
+
+  test('the back swipe closes a sheet and leaves the screen', async () => {
+    await openOptions('Flight');
+
+    await swipeBack();
+
+    expect(button('Options for Flight')).toBeOnTheScreen();
+  });
+
   test('cancelling a deletion keeps the code', async () => {
     await openOptions('Flight');
 
@@ -171,7 +201,7 @@ describe("in a category's edit mode", () => {
 
   test('a deletion that fails says so and keeps the code', async () => {
     const phone = await openOptions('Flight');
-    phone.storage.beforeWrite = (key) => key === 'codes' && refuse();
+    phone.storage.beforeWrite = (key) => key === 'appState' && refuse();
 
     await tap('Delete');
     await answerAlert('Delete');

@@ -1,6 +1,7 @@
 import { act, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
-import { button, currentRoute, launch, pressBack, scan, wait } from '../support/app';
+import { button, currentRoute, launch, pressBack, wait } from '../support/app';
+import { scan } from '../support/camera';
 
 const SCRAPBOOK = { categories: { Cards: ['Gym', 'Shop'] }, stories: { Trip: ['Gym', 'Shop'] } };
 const STATUS_BAR = 47;

@@ -44,8 +44,16 @@ test('the keyboard may not rewrite or cut the text', async () => {
   expect(field('Text').props).toMatchObject({
     autoCapitalize: 'none',
     autoCorrect: false,
-    keyboardType: Platform.OS === 'ios' ? 'ascii-capable' : 'default',
   });
+});
+
+test.each([
+  ['QR', 'default'],
+  ['Code 128', Platform.OS === 'ios' ? 'ascii-capable' : 'default'],
+])('%s is typed on the %s keyboard', async (format, keyboardType) => {
+  await generate('', format);
+
+  expect(field('Text').props.keyboardType).toBe(keyboardType);
 });
 
 test('only the text that typing pauses on is encoded', async () => {

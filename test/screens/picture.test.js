@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
-import { cameraView, currentRoute, field, launch, tap, text } from '../support/app';
+import { currentRoute, field, launch, tap, text } from '../support/app';
+import { cameraView } from '../support/camera';
 
 const qrEvent = (payload) =>
   Platform.OS === 'ios'

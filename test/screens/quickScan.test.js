@@ -6,12 +6,12 @@ import {
   lastAnnouncement,
   launch,
   pressBack,
-  scan,
   setAppState,
   tap,
   text,
   wait,
 } from '../support/app';
+import { scan } from '../support/camera';
 import { readShownCode } from '../support/shownCode';
 
 async function quickScan(payload, format = 'qr') {

@@ -9,13 +9,14 @@ import {
   launch,
   pressBack,
   restart,
-  scan,
   swipeBack,
   tap,
+  tapQuickly,
   text,
   type,
   wait,
 } from '../support/app';
+import { scan } from '../support/camera';
 import { undrawnCodes } from '../support/encoder';
 
 const TICKET = { format: 'qr', payload: 'ticket' };
@@ -67,9 +68,9 @@ describe('saving', () => {
     const phone = await scanToSave(TICKET);
     phone.storage.beforeWrite = takeASecond;
 
-    await tap('Save');
-    await tap('Save');
-    await wait(5000);
+    await tapQuickly('Save');
+    await tap('Saving…');
+    await wait(8000);
 
     expect(savedCodes(phone)).toHaveLength(1);
   });
@@ -102,7 +103,7 @@ describe('saving', () => {
 
     await tap('Save');
 
-    expect(text('Storage for codes is full — delete some to make room')).toBeOnTheScreen();
+    expect(text(/no room for more codes/)).toBeOnTheScreen();
   });
 
   test('a duplicate names the earlier code, and is allowed', async () => {
@@ -143,9 +144,11 @@ describe('the title', () => {
   });
 
   test.each([
-    ['   ', 'Enter a title.'],
-    ['a'.repeat(61), '1 character over the limit of 60.'],
-  ])('%j is refused with the reason', async (title, reason) => {
+    ['only spaces', '   ', 'Enter a title.'],
+    ['only a direction mark', '\u200e', 'Enter a title.'],
+    ['endless accents', `a${'\u0301'.repeat(500_000)}`, /too many accents/],
+    ['61 letters', 'a'.repeat(61), '1 character over the limit of 60.'],
+  ])('of %s is refused with the reason', async (_, title, reason) => {
     const phone = await scanToSave(TICKET);
 
     await type('Title', title);

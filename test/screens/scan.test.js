@@ -1,20 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
 import { refuse } from '../fakes/fakeStorage';
 import {
-  cameraView,
+  button,
   currentRoute,
   field,
   launch,
   restart,
-  scan,
   setAppState,
-  showCamera,
-  startCamera,
   tap,
   text,
+  touch,
+  type,
   wait,
 } from '../support/app';
-import { silenceWarnings } from '../support/store';
+import { cameraView, scan, showCamera, startCamera } from '../support/camera';
 
 const QR = { format: 'qr', payload: 'ticket' };
 const CODE_93 = { format: 'code93', payload: 'AB-93' };
@@ -133,6 +132,16 @@ describe('a code without a check digit', () => {
     expect(field('Title')).toHaveDisplayValue('12345678');
   });
 
+  test('is taken although another is reported in turn', async () => {
+    await openScanner();
+
+    for (const payload of ['LEFT', 'RIGHT', 'LEFT'])
+      await showCamera({ format: 'code39', payload });
+    await wait(1000);
+
+    expect(field('Title')).toHaveDisplayValue('LEFT');
+  });
+
   test('does not hold up a valid ITF-14, which has one', async () => {
     await openScanner();
 
@@ -161,14 +170,22 @@ describe('the torch', () => {
 
   test('is lit only once the camera is ready', async () => {
     await launch({ route: '/scan', appState: { torchLastOn: true } });
+    await wait(100);
     expect(cameraView().enableTorch).toBe(false);
 
     await startCamera();
     expect(cameraView().enableTorch).toBe(true);
   });
 
+  test('is off behind a sheet', async () => {
+    await launch({ route: '/scan', appState: { torchLastOn: true } });
+
+    await scan(CODE_93);
+
+    expect(cameraView().enableTorch).toBe(false);
+  });
+
   test('works when its state cannot be stored', async () => {
-    silenceWarnings();
     const phone = await openScanner();
     phone.storage.beforeWrite = refuse;
 
@@ -181,6 +198,7 @@ describe('the torch', () => {
 describe('the camera', () => {
   test('starts once the owner allows it', async () => {
     await launch({ route: '/scan', camera: { status: 'undetermined', answer: 'granted' } });
+    await wait(100);
 
     expect(cameraView().isRunning).toBe(true);
   });
@@ -197,6 +215,7 @@ describe('the camera', () => {
     await setAppState('background');
     phone.camera.status = 'granted';
     await setAppState('active');
+    await wait(100);
 
     expect(cameraView().isRunning).toBe(true);
   });
@@ -211,12 +230,55 @@ describe('the camera', () => {
 
   test('can be retried after failing to start', async () => {
     await launch({ route: '/scan' });
+    await wait(100);
 
     await act(() => cameraView().onMountError({ message: 'In use' }));
     expect(text("The camera didn't start")).toBeOnTheScreen();
 
     await tap('Retry');
     expect(cameraView().isRunning).toBe(true);
+  });
+
+  test('is not asked for again once it is allowed', async () => {
+    const phone = await openScanner();
+
+    expect(phone.camera.requests).toBe(0);
+  });
+
+  test('counts as failed when it has not started in 5 s', async () => {
+    await launch({ route: '/scan' });
+
+    await wait(5000);
+
+    expect(text("The camera didn't start")).toBeOnTheScreen();
+  });
+
+  test('is gone for a moment before another takes its place', async () => {
+    await openScanner();
+    await scan(CODE_93);
+
+    await touch(button('Scan Again'));
+    expect(cameraView()).toBeUndefined();
+
+    await wait(100);
+    expect(cameraView().isRunning).toBe(true);
+  });
+
+  test('hands the chosen category on to Type & Generate when it is denied', async () => {
+    const categories = { Cards: ['Gym'], Empty: [] };
+    const phone = await launch({
+      route: '/category/Empty',
+      categories,
+      camera: { status: 'denied' },
+    });
+
+    await tap('Scan');
+    await tap('Type & Generate');
+    await type('Text', 'hello');
+    await tap('Save');
+    await tap('Save');
+
+    expect(phone.storage.stored('codes').at(-1).categoryId).toBe('Empty');
   });
 
   test('is released in the background', async () => {

@@ -9,9 +9,8 @@ import {
   tap,
   text,
 } from '../support/app';
-import { readShownCode } from '../support/shownCode';
 import { dropRow } from '../support/lists';
-import { silenceWarnings } from '../support/store';
+import { readShownCode } from '../support/shownCode';
 
 const TITLES = ['Parking', 'Flight', 'Train', 'Museum', 'Hotel'];
 
@@ -135,7 +134,7 @@ describe('a story left midway', () => {
 
   test('opens at its first scene, one tap from where it was', async () => {
     await reopen();
-    expect(text('1 / 5')).toBeOnTheScreen();
+    expect(await readShownCode()).toBe('text of Parking');
 
     await tap('Continue at scene 4');
     expect(await readShownCode()).toBe('text of Museum');
@@ -176,7 +175,6 @@ describe('a story left midway', () => {
 });
 
 test('failing to store the place does not interrupt playing', async () => {
-  silenceWarnings();
   const phone = await play();
   phone.storage.beforeWrite = refuse;
 

@@ -92,7 +92,7 @@ describe.each([
   });
 
   test('says so rather than squeeze a code that has more bars than the screen has pixels', async () => {
-    await show({ format: 'code128', payload: 'a'.repeat(200) });
+    await show({ format: 'code128', payload: 'a'.repeat(290) });
 
     expect(text(/too long for this screen/)).toBeOnTheScreen();
   });

@@ -1,10 +1,10 @@
 import { buildScrapbook } from '../../dev/samples/buildScrapbook';
 import { addCategory, renameCategory } from '../../store/changes/categories';
 import { addCode, renameCode } from '../../store/changes/codes';
-import { codesIn } from '../../store/selectors';
+import { codesIn, findCode } from '../../store/selectors';
 import { refuse } from '../fakes/fakeStorage';
 import version1 from '../fixtures/scrapbook-v1.json';
-import { comparable, openStore, shownAfterRestart, silenceWarnings } from '../support/store';
+import { comparable, openStore, shownAfterRestart } from '../support/store';
 
 const BOOK = buildScrapbook({
   categories: { Cards: ['Gym', 'Shop'], Travel: ['Flight'] },
@@ -47,18 +47,40 @@ test('a field that this version does not know survives a change', async () => {
   expect(storage.stored('codes')).toMatchObject([{ title: 'Pool', colour: 'red' }]);
 });
 
+test.each([
+  ['no dates', { createdAt: undefined, updatedAt: undefined }],
+  ['a date that is none', { createdAt: 'soon' }],
+  ['a null sortIndex', { sortIndex: null }],
+  ['a null pin', { pinned: null }],
+  ['no title', { title: '' }],
+  ['no category', { categoryId: null }],
+])('a code with %s is still shown', async (_, fields) => {
+  const { shown } = await openStore({ ...BOOK, codes: [GYM, { ...SHOP, ...fields }, FLIGHT] });
+
+  expect(findCode(shown(), SHOP.id).payload).toBe(SHOP.payload);
+});
+
+test('a code that was mended on loading can be changed', async () => {
+  const { commit, storage } = await openStore({ ...BOOK, codes: [{ ...GYM, pinned: null }] });
+
+  await commit(renameCode, { id: GYM.id, title: 'Pool' });
+
+  expect(storage.stored('codes')).toMatchObject([{ title: 'Pool' }]);
+});
+
+test('a first launch writes nothing', async () => {
+  const { storage, spareFile } = await openStore({});
+
+  expect([storage.disk, spareFile.text]).toEqual([{}, null]);
+});
+
 describe('an invalid record', () => {
   const broken = { ...SHOP, format: 'hologram' };
   const damaged = { ...BOOK, codes: [GYM, broken, FLIGHT] };
 
-  beforeEach(() => {
-    silenceWarnings();
-  });
-
   test.each([
     ['an unknown format', broken],
     ['no payload', { ...SHOP, payload: '' }],
-    ['a date that is none', { ...SHOP, createdAt: 'soon' }],
     ["another record's id", { ...SHOP, id: GYM.id }],
     ['no fields', null],
   ])('with %s is skipped while the rest load', async (_, record) => {
@@ -77,8 +99,8 @@ describe('an invalid record', () => {
   });
 
   test('is not erased while it cannot be kept aside', async () => {
-    const { commit, storage } = await openStore(damaged);
-    storage.beforeWrite = (key) => key.includes('unreadable') && refuse();
+    const beforeWrite = (key) => key.includes('unreadable') && refuse();
+    const { commit, storage } = await openStore(damaged, { beforeWrite });
 
     await expect(commit(addCode, NEW_CODE)).rejects.toThrow();
     await expect(commit(addCode, NEW_CODE)).rejects.toThrow();
@@ -87,8 +109,8 @@ describe('an invalid record', () => {
   });
 
   test('is kept once, however many launches meet it', async () => {
-    const first = await openStore(damaged);
-    first.storage.beforeWrite = (key) => key === 'codes' && refuse();
+    const beforeWrite = (key) => key === 'appState' && refuse();
+    const first = await openStore(damaged, { beforeWrite });
     await expect(first.commit(addCode, NEW_CODE)).rejects.toThrow();
 
     const second = await openStore(first.storage.disk);
@@ -109,7 +131,6 @@ describe('an invalid record', () => {
 test.each(['[{"id":"cut off', '{"not":"a list"}'])(
   'the document %s is kept aside',
   async (text) => {
-    silenceWarnings();
     const { commit, storage } = await openStore({ ...BOOK, codes: text, scenes: [] });
 
     await commit(addCode, NEW_CODE);
@@ -120,10 +141,6 @@ test.each(['[{"id":"cut off', '{"not":"a list"}'])(
 
 describe('codes whose category is unreadable', () => {
   const damaged = { ...BOOK, categories: '[{' };
-
-  beforeEach(() => {
-    silenceWarnings();
-  });
 
   test('appear in Recovered', async () => {
     const scrapbook = (await openStore(damaged)).shown();

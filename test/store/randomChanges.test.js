@@ -1,106 +1,98 @@
 import fc from 'fast-check';
 import { setImmediate } from 'node:timers/promises';
-import { buildScrapbook } from '../../dev/samples/buildScrapbook';
-import * as appStateChanges from '../../store/changes/appState';
-import * as categoryChanges from '../../store/changes/categories';
-import * as codeChanges from '../../store/changes/codes';
-import * as orderChanges from '../../store/changes/reorder';
-import * as sceneChanges from '../../store/changes/scenes';
-import * as storyChanges from '../../store/changes/stories';
+import { byId } from '../../store/lists';
 import { COLLECTIONS } from '../../store/records';
+import { codesIn } from '../../store/selectors';
 import { refuse } from '../fakes/fakeStorage';
+import { anyRoll, planChange, STARTING_SCRAPBOOK } from '../support/anyChange';
 import {
   comparable,
   danglingReferences,
   misnumberedRecords,
-  onDisk,
   openStore,
   shownAfterRestart,
 } from '../support/store';
 
-const CHANGES = {
-  ...appStateChanges,
-  ...categoryChanges,
-  ...codeChanges,
-  ...orderChanges,
-  ...sceneChanges,
-  ...storyChanges,
-};
-const BOOK = buildScrapbook({
-  categories: { Travel: ['Flight', 'Train', 'Hotel'], Cards: ['Gym', 'Shop'] },
-  stories: { Trip: ['Flight', 'Train', 'Hotel', 'Flight'], Errands: ['Gym', 'Shop'] },
-  appState: { resumeSceneIds: ['Trip-2'] },
+const anyWrite = fc.record({ delay: fc.nat(2), fails: fc.nat(7).map((roll) => roll === 3) });
+const anyBursts = fc.array(fc.array(anyRoll, { minLength: 1, maxLength: 3 }), {
+  minLength: 4,
+  maxLength: 12,
 });
 
-const anyStep = fc.record({
-  change: fc.constantFrom(...Object.keys(CHANGES)),
-  newId: fc.noBias(fc.noShrink(fc.uuid())),
-  name: fc.constantFrom('Travel', ' cards ', 'Été ☀️', 'Recovered'),
-  first: fc.nat(20),
-  second: fc.nat(20),
-  flag: fc.boolean(),
-});
-const anyWrite = fc.record({ delay: fc.nat(2), fails: fc.nat(4).map((roll) => roll === 0) });
+const recordsIn = (scrapbook) => COLLECTIONS.flatMap((key) => scrapbook[key]);
 
-function detailsFor({ change, newId, name, first, second, flag }, scrapbook) {
-  // An emptied collection yields a record that is long gone, as a stale screen might.
-  const pick = (key, number) => scrapbook[key][number % scrapbook[key].length] ?? BOOK[key][0];
-  const [category, story, code, scene] = COLLECTIONS.map((key) => pick(key, first));
-  const target = flag ? { name } : pick('categories', second);
-  const collection = COLLECTIONS[second % COLLECTIONS.length];
+// The changes of a burst are asked for at once, as by quick taps, on slow and failing storage.
+function forAnyChanges({ afterChange, afterBurst }) {
+  async function playOut(bursts, writes) {
+    const store = await openStore(STARTING_SCRAPBOOK);
+    store.storage.beforeWrite = async () => {
+      const { delay, fails } = writes.next().value;
+      for (let turn = 0; turn < delay; turn += 1) await setImmediate();
+      if (fails) await refuse();
+    };
 
-  return {
-    rememberTorch: { torchLastOn: flag },
-    rememberPlace: { storyId: scene.storyId, sceneId: scene.id },
-    addCategory: { name },
-    renameCategory: { id: category.id, name },
-    fileCodes: { codes: [code], category: target },
-    deleteCategoryAndCodes: category,
-    deleteCategoryMovingCodes: { id: category.id, category: target },
-    addCode: { ...code, id: newId, category: target },
-    moveCode: { id: code.id, category: target },
-    renameCode: { id: code.id, title: name },
-    pinCode: { id: code.id, pinned: flag },
-    deleteCode: code,
-    reorder: { collection, id: pick(collection, first).id, index: second % 5 },
-    addScenes: { storyId: story.id, codeIds: [code.id, pick('codes', second).id] },
-    writeNote: { id: scene.id, note: name },
-    deleteScene: scene,
-    restoreScenes: { scenes: BOOK.scenes.slice(first % BOOK.scenes.length) },
-    addStory: { id: newId, name },
-    renameStory: { id: story.id, name },
-    deleteStory: story,
-  }[change];
-}
+    let before = store.shown();
+    async function attempt(roll) {
+      const plan = planChange(roll, store.shown());
+      const [{ reason }] = await Promise.allSettled([store.commitOnly(plan.change, plan.details)]);
+      expect([undefined, 'The storage failed']).toContain(reason?.message);
+      afterChange?.({ plan, isSaved: !reason, before, after: store.shown() });
+      before = store.shown();
+    }
 
-async function playOut(bursts, writes) {
-  const { commit, shown, storage } = await openStore(BOOK);
-  storage.beforeWrite = async () => {
-    const { delay, fails } = writes.next().value;
-    for (let turn = 0; turn < delay; turn += 1) await setImmediate();
-    if (fails) await refuse();
-  };
-  const attempt = (step) =>
-    commit(CHANGES[step.change], detailsFor(step, shown())).catch((error) => {
-      expect(error.message).toBe('The storage failed');
-    });
-
-  // The changes of a burst are asked for at once, as by quick taps.
-  for (const burst of bursts) {
-    await Promise.all(burst.map(attempt));
-
-    expect(comparable(await shownAfterRestart(storage))).toEqual(comparable(shown()));
-    expect(misnumberedRecords(shown())).toEqual([]);
-    expect(danglingReferences(onDisk(storage))).toEqual([]);
+    for (const burst of bursts) {
+      await Promise.all(burst.map(attempt));
+      await afterBurst?.(store);
+    }
   }
+
+  return fc.assert(fc.asyncProperty(anyBursts, fc.infiniteStream(anyWrite), playOut), {
+    seed: 20270107,
+    numRuns: 80,
+  });
 }
 
-test('any changes on slow and failing storage leave it equal to what is shown', async () => {
-  const burst = fc.array(anyStep, { minLength: 1, maxLength: 3 });
-  const bursts = fc.array(burst, { minLength: 4, maxLength: 12 });
+function meantToStay(before, { removes, empties, alters }) {
+  const emptied = codesIn(before, empties).map(({ id }) => id);
+  const goes = (id) => removes.includes(id) || emptied.includes(id);
+  const mayChange = ['sortIndex', 'categoryId', 'updatedAt'];
+  const fieldsThatStay = (record) =>
+    Object.entries(record).filter(
+      ([field]) => !mayChange.includes(field) && !(field in (alters[record.id] ?? {})),
+    );
 
-  await fc.assert(fc.asyncProperty(bursts, fc.infiniteStream(anyWrite), playOut), {
-    seed: 20270107,
-    numRuns: 150,
-  });
-});
+  return recordsIn(before)
+    .filter(({ id, codeId, storyId }) => ![id, codeId, storyId].some(goes))
+    .map((record) => Object.fromEntries(fieldsThatStay(record)));
+}
+
+test('no change loses or alters anything that the owner did not mean it to', () =>
+  forAnyChanges({
+    afterChange({ plan, before, after }) {
+      const expected = meantToStay(before, plan);
+      const records = byId(recordsIn(after));
+
+      expect(expected.map(({ id }) => records.get(id))).toMatchObject(expected);
+    },
+  }));
+
+test('what a change adds is there exactly when it is reported as saved', () =>
+  forAnyChanges({
+    afterChange({ plan, isSaved, after }) {
+      for (const id of plan.adds) expect(byId(recordsIn(after)).has(id)).toBe(isSaved);
+    },
+  }));
+
+test('no change leaves a gap in a list or a reference to nothing', () =>
+  forAnyChanges({
+    afterChange({ after }) {
+      expect([...misnumberedRecords(after), ...danglingReferences(after)]).toEqual([]);
+    },
+  }));
+
+test('a restart shows what was shown before it', () =>
+  forAnyChanges({
+    async afterBurst({ storage, shown }) {
+      expect(comparable(await shownAfterRestart(storage))).toEqual(comparable(shown()));
+    },
+  }));

@@ -11,7 +11,7 @@ test('a change shows only once it is written', async () => {
   const { commit, shown, storage } = await openStore(buildScrapbook({}));
   let shownWhileWriting;
   storage.beforeWrite = () => {
-    shownWhileWriting = shown().categories;
+    shownWhileWriting ??= shown().categories;
   };
 
   await commit(addCategory, { name: 'Cards' });
@@ -28,6 +28,31 @@ test('changes asked for together on slow storage are all kept', async () => {
   await Promise.all(['A', 'B', 'C'].map((name) => commit(addCategory, { name })));
 
   expect(storage.stored('categories').map(({ name }) => name)).toEqual(['A', 'B', 'C']);
+});
+
+describe('a record that could not be loaded again', () => {
+  const BOOK = buildScrapbook({ categories: { Cards: ['Gym'] } });
+  const SECRET = { ...BOOK.codes[0], id: 'new', payload: 'hunter2', category: { id: 'Cards' } };
+
+  test.each([
+    ['a blank title', { title: '  ' }],
+    ['an unknown format', { format: 'hologram' }],
+    ['a title of endless accents', { title: `a${'\u0301'.repeat(5000)}` }],
+  ])('is not written: %s', async (_, fields) => {
+    const { commit, storage } = await openStore(BOOK);
+
+    await expect(commit(addCode, { ...SECRET, ...fields })).rejects.toThrow(/^Invalid/);
+
+    expect(storage.stored('codes')).toEqual(BOOK.codes);
+  });
+
+  test('is logged without its payload', async () => {
+    const { commit } = await openStore(BOOK);
+
+    await Promise.allSettled([commit(addCode, { ...SECRET, format: 'hologram' })]);
+
+    expect(console.warn.mock.calls).toEqual([['Saving failed: Invalid format in codes']]);
+  });
 });
 
 describe('near what Android can read back', () => {

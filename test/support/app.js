@@ -1,40 +1,63 @@
 // Drives the whole app as its owner would: the real routes and store, on a fake phone.
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { AccessibilityInfo, Dimensions } from 'react-native';
 import { DeviceContext } from '../../contexts/DeviceContext';
 import { buildScrapbook } from '../../dev/samples/buildScrapbook';
-import { cameraEvent } from '../fakes/fakeCamera';
 import { createFakePhone } from '../fakes/fakePhone';
 
-const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
-const SAFE_AREA = {
-  frame: { x: 0, y: 0, ...WINDOW },
-  insets: { top: 47, bottom: 34, left: 0, right: 0 },
+const LARGE_PHONE = { width: 390, height: 844, scale: 3, fontScale: 1, top: 47, bottom: 34 };
+export const MEDIUM_PHONE = {
+  ...LARGE_PHONE,
+  width: 375,
+  height: 667,
+  scale: 2,
+  top: 20,
+  bottom: 0,
 };
+export const SMALL_PHONE = { ...MEDIUM_PHONE, width: 320, height: 568 };
+
+// Between two things that a person means to do.
+const PAUSE_MS = 500;
+const STEP_MS = 100;
 
 let phone;
 let app;
 
-export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+// In steps, so that what one timer renders can start the next.
+export async function wait(ms = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(Math.min(ms, STEP_MS)));
+  if (ms > STEP_MS) await wait(ms - STEP_MS);
+}
 
 export const currentRoute = () => app.getPathname();
 
 // Takes an outline for `buildScrapbook`, or the stored `documents` themselves.
-export async function launch({ route = '/', camera, documents, beforeRead, ...outline } = {}) {
-  Dimensions.set({ window: WINDOW, screen: WINDOW });
-  phone = createFakePhone({ camera, documents: documents ?? buildScrapbook(outline) });
+export async function launch({
+  route = '/',
+  display = LARGE_PHONE,
+  camera,
+  documents,
+  spareCopy,
+  beforeRead,
+  ...outline
+} = {}) {
+  const { top, bottom, ...window } = display;
+  Dimensions.set({ window, screen: window });
+  phone = createFakePhone({ camera, spareCopy, documents: documents ?? buildScrapbook(outline) });
   phone.storage.beforeRead = beforeRead;
+
   const wrapper = ({ children }) => <DeviceContext value={phone}>{children}</DeviceContext>;
   app = await renderRouter('./app', { initialUrl: route, wrapper });
-  await fire(screen.root, 'insetsChange', { nativeEvent: SAFE_AREA });
+  const safeArea = { frame: { x: 0, y: 0, ...window }, insets: { top, bottom, left: 0, right: 0 } };
+  await fire(screen.root, 'insetsChange', { nativeEvent: safeArea });
   return phone;
 }
 
-export async function restart() {
+export async function restart(changes) {
   await app.unmount();
-  return launch({ documents: phone.storage.disk });
+  return launch({ documents: phone.storage.disk, spareCopy: phone.spareFile.text, ...changes });
 }
 
 async function fire(element, event, data) {
@@ -46,26 +69,35 @@ export const button = (name) => screen.queryByRole('button', { name });
 
 export const field = (label) => screen.getByLabelText(label);
 
-export async function tap(name, role = 'button') {
-  await userEvent.press(screen.getByRole(role, { name }));
-  await wait();
+// Every touch lands on the same spot, which is the worst case for a hurried finger.
+export const touch = (element) =>
+  fire(element, 'press', { timeStamp: Date.now(), nativeEvent: { pageX: 100, pageY: 100 } });
+
+// Leaves 150 ms, so that the next tap is the second half of a double tap.
+export async function tapQuickly(name, role = 'button') {
+  await touch(screen.getByRole(role, { name }));
+  await wait(150);
 }
 
-export const type = (label, words) => fire(field(label), 'changeText', words);
+export async function tap(name, role = 'button') {
+  await touch(screen.getByRole(role, { name }));
+  await wait(PAUSE_MS);
+}
 
-// Android's back button.
+export const longPress = (name) => fire(screen.getByRole('button', { name }), 'longPress');
+
+export const type = (label, typed) => fire(field(label), 'changeText', typed);
+
+// Android's back button goes to the newest listener that takes it. The navigator's is the oldest.
 export async function pressBack() {
-  const goBack = phone.backButtonHandler ?? router.back;
-  await act(() => {
-    goBack();
-  });
-  await wait();
+  await act(() => phone.pressBackButton());
+  await wait(PAUSE_MS);
 }
 
 // The swipe from the edge, which goes straight to the navigator.
 export async function swipeBack() {
   await act(() => router.back());
-  await wait();
+  await wait(PAUSE_MS);
 }
 
 export async function answerAlert(label) {
@@ -73,35 +105,22 @@ export async function answerAlert(label) {
   expect([confirmLabel, cancelLabel]).toContain(label);
   phone.alert = null;
   await act(() => answer(label === confirmLabel));
-  await wait();
+  await wait(PAUSE_MS);
 }
 
 export const setAppState = (state) => act(() => phone.setAppState(state));
 
+// The next swipe starts before the page has settled.
+export const swipeBriskly = (step = 1) => fire(screen.getByTestId('pager'), 'swipe', step);
+
 async function swipe(step) {
-  await fire(screen.getByTestId('pager'), 'swipe', step);
+  await swipeBriskly(step);
   await fire(screen.getByTestId('pager'), 'settle');
 }
 
 export const swipeLeft = () => swipe(1);
 export const swipeRight = () => swipe(-1);
 
-export const cameraView = () =>
-  screen.queryByTestId('camera', { includeHiddenElements: true })?.props;
-
-export const startCamera = () => act(() => cameraView().onCameraReady());
-
-// One frame with this code in view.
-export const showCamera = (code) => act(() => cameraView().onBarcodeScanned(cameraEvent(code)));
-
-// Holds a code in view until the app has taken it.
-export async function scan(code) {
-  await startCamera();
-  await showCamera(code);
-  await showCamera(code);
-  await wait(500);
-}
-
-export const text = (words) => screen.queryByText(words);
+export const text = (shown) => screen.queryByText(shown);
 
 export const lastAnnouncement = () => AccessibilityInfo.announceForAccessibility.mock.lastCall[0];

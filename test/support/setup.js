@@ -13,6 +13,11 @@ jest.requireMock('react-native/Libraries/Components/View/ViewNativeComponent').C
   setPressed() {},
 };
 
+// The app logs each failure that it handles, and many tests cause one on purpose.
+beforeEach(() => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+});
+
 afterEach(() => {
   jest.restoreAllMocks();
 });

@@ -1,15 +1,21 @@
+import { setImmediate } from 'node:timers/promises';
 import { createScrapbookStore } from '../../store/createScrapbookStore';
 import { COLLECTIONS, PARENT_FIELDS } from '../../store/records';
-import { createFakeStorage } from '../fakes/fakeStorage';
+import { createFakeSpareFile, createFakeStorage } from '../fakes/fakeStorage';
 
-export async function openStore(documents) {
-  const storage = createFakeStorage(documents);
+// Loading and `commit` also wait for the cleaning up that follows them, unless a write is held up.
+export async function openStore(documents, { spareCopy, beforeWrite } = {}) {
+  const storage = Object.assign(createFakeStorage(documents), { beforeWrite });
+  const spareFile = createFakeSpareFile(spareCopy);
   let lastId = 0;
-  const store = createScrapbookStore({ storage, newId: () => `new-${(lastId += 1)}` });
+  const store = createScrapbookStore({ storage, spareFile, newId: () => `new-${(lastId += 1)}` });
   await store.getState().load();
+  await setImmediate();
   return {
     storage,
-    commit: store.getState().commit,
+    spareFile,
+    commitOnly: store.getState().commit,
+    commit: (change, details) => store.getState().commit(change, details).finally(setImmediate),
     status: store.getState().status,
     shown: () => store.getState().scrapbook,
   };
@@ -50,5 +56,3 @@ export function misnumberedRecords(scrapbook) {
     );
   });
 }
-
-export const silenceWarnings = () => jest.spyOn(console, 'warn').mockImplementation(() => {});

@@ -1,5 +1,5 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACE } from '../constants/sizes';
+import { SPACE } from '../../constants/sizes';
 
 // What every vertical list has in common. It mounts a screenful of rows, then two more each way.
 export function useListProps({ onViewableItemsChanged }) {

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useDevice } from '../contexts/DeviceContext';
-import { useScrapbook } from '../contexts/ScrapbookContext';
-import { rememberTorch } from '../store/changes/appState';
-import { useQuietChange } from './useChange';
+import { useDevice } from '../../contexts/DeviceContext';
+import { useScrapbook } from '../../contexts/ScrapbookContext';
+import { useQuietChange } from '../../hooks/useChange';
+import { rememberTorch } from '../../store/changes/appState';
 
 export function useTorch() {
   const { camera } = useDevice();

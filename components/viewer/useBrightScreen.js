@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useDevice } from '../contexts/DeviceContext';
-import { useIsOnShow } from './useIsOnShow';
+import { useDevice } from '../../contexts/DeviceContext';
+import { useIsOnShow } from '../../hooks/useIsOnShow';
 
 // Keeps the screen bright and awake. If the phone refuses, the code still shows.
 export function useBrightScreen() {

@@ -1,49 +1,52 @@
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, usePreventRemove } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { PAPER } from '../../constants/colors';
 import { HEIGHT, SPACE } from '../../constants/sizes';
-import { useBrightScreen } from '../../hooks/useBrightScreen';
 import { TEXT } from '../../locales/en';
 import { IconButton } from '../basics/IconButton';
 import { Header } from '../frame/Header';
 import { Screen } from '../frame/Screen';
 import { CodePager } from './CodePager';
+import { useBrightScreen } from './useBrightScreen';
 
 // The screen that is held up to a reader, for both the Code Viewer and the Story Player.
-// A page is `{ id, code, note }`. `words` names the pages for screen readers, `progress` goes
-// between the arrows and `offer` above them.
-export function CodeShow({
+// A page is `{ id, code, note }`. `pageLabels` names the pages for screen readers, `actions` go in
+// the header and `progress` between the arrows.
+export function CodePresenter({
   caption,
   pages,
   index,
   onIndexChange,
-  words,
+  pageLabels,
   actions,
   progress,
-  offer,
   overlay,
 }) {
-  const [isSmall, setSmall] = useState(false);
+  const [display, setDisplay] = useState('normal');
   const isFocused = useIsFocused();
+  const isSmall = display === 'small';
+  const isFullScreen = display === 'fullScreen';
+  const showNormally = () => setDisplay('normal');
   useBrightScreen();
+  usePreventRemove(isFullScreen, showNormally);
 
   // Coming from Search, the keyboard is still up, and would take the code's room.
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
 
-  const news = words.announce(index + 1, pages.length, pages[index].code.title);
+  const announcement = pageLabels.announce(index + 1, pages.length, pages[index].code.title);
   useEffect(() => {
-    if (isFocused) AccessibilityInfo.announceForAccessibility(news);
-  }, [isFocused, news]);
+    if (isFocused) AccessibilityInfo.announceForAccessibility(announcement);
+  }, [isFocused, announcement]);
 
   const header = (
     <Header caption={caption} closes>
       <IconButton
         icon={isSmall ? 'expand-outline' : 'contract-outline'}
         label={isSmall ? TEXT.code.larger : TEXT.code.smaller}
-        onPress={() => setSmall(!isSmall)}
+        onPress={() => setDisplay(isSmall ? 'normal' : 'small')}
       />
       {actions.map((action) => (
         <IconButton key={action.label} {...action} />
@@ -53,6 +56,7 @@ export function CodeShow({
 
   const arrow = (icon, label, target) => (
     <IconButton
+      repeats
       icon={icon}
       label={label}
       fill={PAPER.field}
@@ -63,19 +67,36 @@ export function CodeShow({
   );
 
   const footer = (
-    <>
-      {offer}
-      <View style={styles.bar}>
-        {pages.length > 1 && arrow('chevron-back', words.previous, index - 1)}
-        <View style={styles.progress}>{progress}</View>
-        {pages.length > 1 && arrow('chevron-forward', words.next, index + 1)}
-      </View>
-    </>
+    <View style={styles.bar}>
+      {pages.length > 1 && arrow('chevron-back', pageLabels.previous, index - 1)}
+      <View style={styles.progress}>{progress}</View>
+      {pages.length > 1 && arrow('chevron-forward', pageLabels.next, index + 1)}
+    </View>
   );
 
   return (
-    <Screen palette={PAPER} header={header} footer={footer} overlay={overlay}>
-      <CodePager pages={pages} index={index} isSmall={isSmall} onIndexChange={onIndexChange} />
+    <Screen
+      showsCode
+      palette={PAPER}
+      header={!isFullScreen && header}
+      footer={!isFullScreen && footer}
+      overlay={overlay}
+    >
+      <CodePager
+        pages={pages}
+        index={index}
+        onIndexChange={onIndexChange}
+        display={display}
+        onDisplayChange={setDisplay}
+      />
+      {isFullScreen && (
+        <IconButton
+          icon="close"
+          label={TEXT.code.exitFullScreen}
+          onPress={showNormally}
+          style={styles.exit}
+        />
+      )}
     </Screen>
   );
 }
@@ -84,4 +105,5 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.parts, minHeight: HEIGHT.row },
   arrow: { width: HEIGHT.mainButton, height: HEIGHT.mainButton },
   progress: { flex: 1 },
+  exit: { position: 'absolute', top: 6, left: 6 },
 });

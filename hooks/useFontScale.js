@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+import { MAX_FONT_SCALE } from '../constants/typography';
+
+// How much the owner's text size enlarges the app's text.
+export function useFontScale() {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
