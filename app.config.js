@@ -1,8 +1,10 @@
 const { version } = require('./package.json');
 
 const ACCENT = '#2F6FEB';
-const CAMERA_REASON = 'Stubbook uses the camera to read QR codes and barcodes. It takes no photos.';
-const PHOTOS_REASON = 'Stubbook reads the code in a picture that you choose, and keeps no copy.';
+const CAMERA_REASON =
+  'Stubbook uses the camera to read QR codes and barcodes. ' +
+  'It takes one still of each code, reads it on this phone and deletes it at once.';
+const PHOTOS_REASON = 'Stubbook reads the codes in pictures that you choose, and keeps no copy.';
 
 // A debug build needs the network to reach Metro. Its own id keeps it apart from a real scrapbook.
 const isDevelopment = process.env.APP_VARIANT === 'development';

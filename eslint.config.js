@@ -15,7 +15,8 @@ const MAY_IMPORT = {
   text: [],
   constants: [],
   locales: [],
-  services: [],
+  reader: ['codes'],
+  services: ['reader'],
 };
 const APP_FOLDERS = Object.keys(MAY_IMPORT);
 
@@ -39,7 +40,10 @@ module.exports = defineConfig([
       'prefer-const': 'error',
       'import/no-named-as-default-member': 'off',
       // The plugin's resolver does not follow a package's `exports`.
-      'import/no-unresolved': ['error', { ignore: ['^bwip-js/', '^zxing-wasm/'] }],
+      'import/no-unresolved': [
+        'error',
+        { ignore: ['^bwip-js/', '^zxing-wasm/', '^@hyzyla/pdfium', '^p-timeout'] },
+      ],
     },
   },
   {

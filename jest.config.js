@@ -1,4 +1,4 @@
-const ES_MODULE_PACKAGES = 'bwip-js|p-limit|yocto-queue';
+const ES_MODULE_PACKAGES = 'bwip-js|p-limit|p-timeout|@scure|yocto-queue';
 
 function onPlatform(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -8,7 +8,7 @@ function onPlatform(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.js'],
     resolver: '<rootDir>/test/support/resolver.js',
-    setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.js', '<rootDir>/test/support/startZxing.js'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       packagesToSkip.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),

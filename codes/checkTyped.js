@@ -1,5 +1,5 @@
 import { utf8Bytes } from '../text/characters';
-import { MAX_PAYLOAD_LENGTH, payloadLength, wasBinary } from './payload';
+import { isBinary, MAX_PAYLOAD_LENGTH, payloadLength } from './payload';
 
 export const TYPED_LIMITS = { qr: MAX_PAYLOAD_LENGTH, code128: 80 };
 
@@ -21,5 +21,5 @@ export function checkTyped(code) {
   const bytes = utf8Bytes(payload).length;
   if (bytes > MAX_QR_BYTES) return { cause: 'tooManyBytes', count: bytes, limit: MAX_QR_BYTES };
 
-  return wasBinary(code) ? { cause: 'brokenCharacter' } : null;
+  return isBinary(code) ? { cause: 'brokenCharacter' } : null;
 }

@@ -1,69 +1,68 @@
-import { utf8Bytes } from '../text/characters';
+import { contentOf, isAscii } from './content';
 import { dataMatrixCodewords } from './dataMatrixBytes';
 import { FORMATS } from './formats';
-import { fitsLatin1, misleadsReaders } from './latin1';
-import { GS, isGs1, wasBinary } from './payload';
+import { GS } from './payload';
 
-const ASCII = /^[\u0000-\u007f]*$/;
 const PLAIN_CODE_39 = /^[0-9A-Z \-.$/+%]*$/;
-// The numbers by which a charset marker (ECI) names a charset.
-const LATIN_1 = 3;
-const UTF_8 = 26;
+const QR_ALPHANUMERIC = /^[0-9A-Z $%*+\-./:\u001d]*$/;
+// bwip-js's own gap is the widest allowed, and too wide for some readers.
+const ADD_ON_GAP = 9;
 
-// With `parsefnc`, bwip-js reads a caret as the start of a command, and two as one caret.
-const escapeCarets = (text) => text.replaceAll('^', '^^');
 const padded = (number, length) => String(number).padStart(length, '0');
 
-function spellAscii(code) {
-  const { format, payload } = code;
-  if (isGs1(code)) return { text: escapeCarets(payload).replaceAll(GS, '^FNC1'), parsefnc: true };
-  if (format === 'code39' && !PLAIN_CODE_39.test(payload)) {
-    return { text: payload, bcid: 'code39ext' };
-  }
-  return { text: payload };
+// The bytes in runs, each with the charset marker that stands before it.
+function runsOf({ bytes, charsets = [] }) {
+  const starts = [{ at: 0 }, ...charsets];
+  return starts.map(({ at, eci }, index) => ({
+    eci,
+    bytes: bytes.slice(at, starts[index + 1]?.at),
+  }));
 }
 
-// Some tills refuse a code with a charset marker, so only text that needs one gets one.
-function toBytes({ format, payload }) {
-  if (format === 'qr' || !fitsLatin1(payload)) return { bytes: utf8Bytes(payload), charset: UTF_8 };
-  const bytes = Array.from(payload, (character) => character.charCodeAt(0));
-  return { bytes, charset: misleadsReaders(payload) ? LATIN_1 : null };
+// With `parsefnc`, bwip-js reads a caret as the start of a command, and two as one caret.
+function spellWithCommands(content) {
+  const text = runsOf(content)
+    .map(
+      ({ eci, bytes }) =>
+        (eci === undefined ? '' : `^ECI${padded(eci, 6)}`) + bytes.replaceAll('^', '^^'),
+    )
+    .join('');
+  return { text: content.isGs1 ? (GS + text).replaceAll(GS, '^FNC1') : text, parsefnc: true };
 }
 
-function spellBeyondAscii(code) {
-  const { format, payload } = code;
-  if (isGs1(code)) return null;
-  if (format === 'code128' && fitsLatin1(payload)) {
-    // The default encoder takes the characters from ° to ¹ for the digits 0 to 9.
-    return { text: payload, binarytext: true, newencoder: true };
-  }
-  if (FORMATS[format].isLinear) return null;
+function spellDigits(format, { bytes, addOn }) {
+  if (!FORMATS[format].digits.test(bytes)) return null;
+  return addOn
+    ? { text: `${bytes} ${addOn}`, permitaddon: true, addongap: ADD_ON_GAP }
+    : { text: bytes };
+}
 
-  const { bytes, charset } = toBytes(code);
-  if (format === 'datamatrix') {
-    const codewords = dataMatrixCodewords(bytes, charset);
+function spell(format, content) {
+  const { bytes, isGs1 } = content;
+  if (FORMATS[format].digits) return spellDigits(format, content);
+  if (format === 'code39')
+    return { text: bytes, bcid: PLAIN_CODE_39.test(bytes) ? 'code39' : 'code39ext' };
+
+  // bwip-js doubles a percent sign in GS1 QR, which is right only among alphanumerics.
+  if (format === 'qr' && isGs1 && bytes.includes('%') && !QR_ALPHANUMERIC.test(bytes)) return null;
+
+  // The default encoder takes the characters from ° to ¹ for the digits 0 to 9.
+  if (format === 'code128' && !isAscii(bytes))
+    return { ...spellWithCommands(content), newencoder: true };
+
+  if (format === 'datamatrix' && !isAscii(bytes)) {
+    const codewords = dataMatrixCodewords(runsOf(content), isGs1);
     return { text: codewords.map((codeword) => `^${padded(codeword, 3)}`).join(''), raw: true };
   }
-  const marker = charset ? `^ECI${padded(charset, 6)}` : '';
-  const text = marker + escapeCarets(String.fromCharCode(...bytes));
-  return { text, binarytext: true, parsefnc: true };
+  return spellWithCommands(content);
 }
 
-// The bwip-js options that encode exactly this payload, or null when none can.
+// The bwip-js options that encode exactly this code's content, or null when none can.
 export function encoderInput(code) {
-  const { encoder, encoderOptions, pattern, quietZone, unitsPerModule } = FORMATS[code.format];
-  if (!encoder || wasBinary(code)) return null;
-  if (pattern && !pattern.test(code.payload)) return null;
+  const { encoder, encoderOptions, carriesGs1 } = FORMATS[code.format];
+  const content = contentOf(code);
+  if (!encoder || !content || content.oddity || (content.isGs1 && !carriesGs1)) return null;
 
-  const spelling = ASCII.test(code.payload) ? spellAscii(code) : spellBeyondAscii(code);
-  if (!spelling) return null;
-
-  return {
-    bcid: encoder,
-    scale: 1,
-    padding: quietZone * unitsPerModule,
-    backgroundcolor: 'FFFFFF',
-    ...encoderOptions,
-    ...spelling,
-  };
+  const spelling = spell(code.format, content);
+  return spelling && { bcid: encoder, binarytext: true, ...encoderOptions, ...spelling };
 }

@@ -1,38 +1,35 @@
-import { utf8Bytes } from '../text/characters';
 import { FORMATS, SAVABLE_FORMATS } from './formats';
 
 export const GS = '\u001d';
+export const LOST_BYTE = '\ufffd';
 export const MAX_PAYLOAD_LENGTH = 2000;
 
-// The camera gives text, never bytes. These characters are what binary data turns into.
-const TRACES_OF_BINARY = /[\u0000\u0080-\u009f\ufffd\ud800-\udfff]/u;
-const SECRET_SCHEMES = /^\s*(wifi|otpauth|otpauth-migration):/i;
+// What binary data turns into when it is taken for text.
+export const TRACES_OF_BINARY = /[\u0000\u0080-\u009f\ufffd\ud800-\udfff]/gu;
 
 export function payloadLength(payload) {
   return Array.from(payload).length;
 }
 
-export function byteCount({ payload }) {
-  return utf8Bytes(payload).length;
-}
-
-export function isGs1({ format, payload }) {
-  return Boolean(FORMATS[format].carriesGs1) && payload.startsWith(GS);
+// In the camera's text, GS1 data is marked by a leading GS.
+export function startsWithGs1Mark({ format, payload, original, source }) {
+  const isCameraText = !original && source !== 'generated';
+  return Boolean(isCameraText && FORMATS[format].carriesGs1 && payload.startsWith(GS));
 }
 
 // The text that people see and copy: the payload without its GS1 mark.
 export function readableText(code) {
-  return isGs1(code) ? code.payload.slice(GS.length) : code.payload;
+  return startsWithGs1Mark(code) ? code.payload.slice(GS.length) : code.payload;
 }
 
-export function wasBinary({ format, payload }) {
-  // iOS cuts a European rail ticket at its first NUL, which leaves only this header as a trace.
-  const isRailTicket = format === 'aztec' && payload.startsWith('#UT0');
-  return isRailTicket || TRACES_OF_BINARY.test(payload);
+export function isRailTicket({ format, payload }) {
+  return format === 'aztec' && payload.startsWith('#UT0');
 }
 
-export function holdsSecret({ payload }) {
-  return SECRET_SCHEMES.test(payload);
+// Whether the code holds more than its text can say. iOS cuts a European rail ticket at its first
+// NUL, which leaves only the header as a trace.
+export function isBinary(code) {
+  return isRailTicket(code) || code.payload.search(TRACES_OF_BINARY) >= 0;
 }
 
 export function whyUnsavable({ format, payload }) {

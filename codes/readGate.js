@@ -1,4 +1,4 @@
-import { isSameCode } from './readScan';
+import { isSameCode } from './content';
 
 const DEBOUNCE_MS = 1500;
 const CODES_IN_VIEW = 6;

@@ -1,13 +1,13 @@
-import { FORMATS } from './formats';
+import { findFormat } from './formats';
 import { GS, readableText } from './payload';
 
 const ANDROID_GS1_PREFIX = ']C1';
 const ANDROID_UNREADABLE = 'null';
 
-// Turns an event from the camera, or from a picture, into `{ format, payload }` or null.
+// Turns an event from the camera into `{ format, payload }` or null.
 export function readScan({ type, data, raw }) {
-  const format = Object.keys(FORMATS).find(
-    (name) => FORMATS[name].cameraType === type || FORMATS[name].pictureType === type,
+  const format = findFormat(
+    ({ cameraType, androidType }) => type === cameraType || type === androidType,
   );
   // Android shortens `data` for display and keeps the whole text in `raw`, which iOS lacks.
   const payload = raw ?? data;
@@ -19,8 +19,4 @@ export function readScan({ type, data, raw }) {
   const hasGs1Prefix = format === 'code128' && raw?.startsWith(ANDROID_GS1_PREFIX);
   const code = { format, payload: hasGs1Prefix ? raw.replace(ANDROID_GS1_PREFIX, GS) : payload };
   return readableText(code) ? code : null;
-}
-
-export function isSameCode(one, other) {
-  return one.format === other?.format && one.payload === other?.payload;
 }

@@ -32,4 +32,5 @@ export const TYPE = {
   payloadLarge: { fontFamily: MONOSPACE, fontSize: 30, lineHeight: 38 },
   payloadMedium: { fontFamily: MONOSPACE, fontSize: 20, lineHeight: 27 },
   payload: { fontFamily: MONOSPACE, fontSize: 15, lineHeight: 21 },
+  payloadSmall: { fontFamily: MONOSPACE, fontSize: 13, lineHeight: 18 },
 };

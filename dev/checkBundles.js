@@ -5,7 +5,7 @@ const fs = require('node:fs');
 const MAX_BYTECODE_BYTES = 7_000_000;
 // Four weights of Inter, and Ionicons.
 const FONT_COUNT = 5;
-const NOT_FOR_THE_PHONE = /^\/(dev|test)\/|zxing-wasm|react-native-web\//;
+const NOT_FOR_THE_PHONE = /^\/(dev|test)\/|(zxing-wasm|pdfium).*js$|react-native-web\//;
 
 const readJson = (file) => JSON.parse(fs.readFileSync(`dist/${file}`, 'utf8'));
 

@@ -3,7 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.join(__dirname, '..')];
-// Serves ZXing's decoder from its package. By default it would come from a CDN.
+// Serves the reader's two engines from their packages.
 config.resolver.assetExts.push('wasm');
 
 module.exports = config;

@@ -5,13 +5,17 @@ import { MOTION_MS } from '../constants/motion';
 // replaces the current one. The component also gets `open`, and an `onClose` that closes only it.
 export function useOverlay() {
   const [current, setCurrent] = useState(null);
+  const [timesClosed, setTimesClosed] = useState(0);
   const lastIdRef = useRef(0);
 
   const open = useCallback((Component, props) => {
     lastIdRef.current += 1;
     const id = lastIdRef.current;
-    const close = () =>
-      setCurrent((shown) => (shown?.id === id ? { ...shown, isClosing: true } : shown));
+    function close() {
+      if (id !== lastIdRef.current) return;
+      setCurrent((shown) => shown && { ...shown, isClosing: true });
+      setTimesClosed((times) => times + 1);
+    }
     setCurrent({ id, Component, props, close, isClosing: false });
   }, []);
 
@@ -22,5 +26,5 @@ export function useOverlay() {
     return () => clearTimeout(timer);
   }, [isClosing]);
 
-  return { current, isOpen: current !== null && !isClosing, open };
+  return { current, isOpen: current !== null && !isClosing, timesClosed, open };
 }

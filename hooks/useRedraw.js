@@ -1,7 +1,7 @@
 import { useLayoutEffect, useSyncExternalStore } from 'react';
+import { byteCount } from '../codes/content';
 import { drawCode, onRedraw, recallRedraw } from '../codes/drawCode';
 import { queueDrawing } from '../codes/drawQueue';
-import { byteCount } from '../codes/payload';
 
 // Beyond these, encoding takes long enough on a phone to hold a screen up, or to be felt as a
 // stutter while another code is showing.

@@ -2,6 +2,7 @@ const number = new Intl.NumberFormat('en').format;
 const count = (value, noun) => `${number(value)} ${noun}${value === 1 ? '' : 's'}`;
 const codes = (value) => count(value, 'code');
 const scenes = (value) => count(value, 'scene');
+const megabytes = (bytes) => `${bytes / 1024 / 1024} MB`;
 const date = (moment) =>
   new Date(moment).toLocaleDateString(undefined, {
     day: 'numeric',
@@ -15,6 +16,7 @@ export const TEXT = {
   appName: 'Stubbook',
   codes,
   scenes,
+  joined: (...parts) => parts.filter(Boolean).join(' · '),
   counter: (value, limit) => `${number(value)} / ${number(limit)}`,
 
   actions: {
@@ -22,6 +24,7 @@ export const TEXT = {
     cancel: 'Cancel',
     close: 'Close',
     copy: 'Copy',
+    copied: 'Copied',
     create: 'Create',
     delete: 'Delete',
     dismiss: 'Dismiss',
@@ -76,6 +79,7 @@ export const TEXT = {
     title: 'Title',
     noTitle: 'Enter a title.',
     note: 'Note',
+    chosen: (label, name) => `${label}: ${name}`,
     tooManyMarks: 'This has too many accents or hidden characters to store.',
     tooLong: (excess, limit) => `${count(excess, 'character')} over the limit of ${limit}.`,
   },
@@ -99,7 +103,9 @@ export const TEXT = {
     search: 'Search',
     add: 'Add',
     quickScanHint: 'Read a code and copy its text',
-    scanHint: 'Keep a ticket or card, from paper or a picture',
+    scanHint: 'Keep a ticket or card with the camera',
+    picturesHint: 'Screenshots and photos, many at once',
+    filesHint: 'PDF tickets and Wallet passes',
     generateHint: 'Turn text into a QR code or barcode',
     categoryHint: 'A place to file codes',
     storyHint: 'Codes in order, with notes, for a trip',
@@ -133,16 +139,101 @@ export const TEXT = {
     result: 'Scan result',
     save: 'Save…',
     again: 'Scan Again',
-    copied: 'Copied',
+    reading: 'Reading…',
+    closerLook: 'Take a Closer Look',
+    closerFailed: "Couldn't take a closer look — try again",
+    noCode: 'No code found. Move closer, and hold still.',
+    swapped: 'Several codes were in view. This is the one inside the frame.',
+    inView: (value) => `${codes(value)} were in view`,
+    choose: 'Choose…',
+    onlyTheStart: 'This is ticket data. Only its first few characters are on the clipboard.',
     unsavable: {
       scanOnly: 'This format can be read but not saved',
       tooLong: 'This text is over 2,000 characters, so it can be copied but not saved',
     },
-    chooseCode: (value) => `${codes(value)} in this picture`,
-    noCode: 'No code found in that picture.',
-    noCodeOnIphone:
-      'No code found in that picture. On iPhone, pictures are read for QR codes only.',
-    pictureFailed: "This phone couldn't read that picture. Try another, or use the camera.",
+  },
+
+  importing: {
+    titles: { pictures: 'From Pictures', files: 'From Files' },
+    waiting: 'Waiting for your choice…',
+    private: 'Read on this phone. No file is kept.',
+    file: (value, total) => `File ${value} of ${total}`,
+    page: (value, total) => `Page ${value} of ${total}`,
+    again: 'Choose Again',
+    chooseOne: 'Choose a code',
+    failures: {
+      noCode: () => 'No code found',
+      unlisted: ({ formats }) => `Found ${formats.join(' and ')}, which Stubbook can't save`,
+      password: () => 'This PDF needs a password. Open it, and take a screenshot of the code.',
+      damaged: () => 'This file is damaged. Download it again.',
+      unknownKind: () => "This isn't a picture, PDF or Wallet pass that Stubbook can open",
+      unread: () => "This file couldn't be read. Try it again.",
+      noPicker: () => "The phone didn't hand over your choice. Try again.",
+      tooManyFiles: ({ limits }) => `Choose up to ${limits.files} files at a time`,
+      tooLarge: ({ limits }) => `This file is over the limit of ${megabytes(limits.fileBytes)}`,
+      tooManyPages: ({ limits }) => `This file is over the limit of ${limits.pages} pages`,
+      tooManyCodes: ({ limits }) =>
+        `This file would pass the limit of ${limits.codes} codes at a time`,
+      passTooLarge: ({ limits }) =>
+        `Its pass.json is over the limit of ${megabytes(limits.passBytes)}`,
+    },
+  },
+
+  review: {
+    title: (value) => `Review ${count(value, 'Code')}`,
+    save: (value) => (value > 0 ? `Save ${count(value, 'Code')}` : 'Tick the codes to save'),
+    enlarge: 'Enlarge the picture',
+    shrink: 'Shrink the picture',
+    checked: 'Checked',
+    cantRedraw: "Can't redraw. Keep the original.",
+    cameraOnly: 'Seen by the camera, but not in this picture. Not checked.',
+  },
+
+  check: {
+    running: 'Checking the redraw…',
+    matches: 'Checked: reads back exactly like the original',
+    matchesTyped: 'Checked: reads back exactly as typed',
+    differs: 'Its redraw read back as something else. Keep the original.',
+    unchecked: 'Not checked against the original',
+    notReadBack: "Not checked: the redraw wasn't read back",
+    mayDiffer: 'A gate may read it differently.',
+    bytesUnseen: 'The camera missed part of it. Keep the original.',
+  },
+
+  kinds: {
+    boardingPass: 'Boarding pass',
+    data: 'Ticket data',
+    key: 'Sign-in key',
+    link: 'Link',
+    railTicket: 'Rail ticket',
+    text: 'Text',
+    wifi: 'Wi-Fi',
+  },
+
+  boardingPass: {
+    route: (from, to) => `${from} → ${to}`,
+    spokenRoute: (from, to) => `From ${from} to ${to}`,
+    passenger: 'Passenger',
+    flight: 'Flight',
+    day: 'Day',
+    seat: 'Seat',
+    date: (day) => day.toLocaleDateString(undefined, { day: 'numeric', month: 'short' }),
+  },
+
+  wifi: {
+    name: 'Network name',
+    password: 'Password',
+    security: 'Security',
+    securities: { WPA: 'WPA', SAE: 'WPA3', WEP: 'WEP', nopass: 'None' },
+    copyPassword: 'Copy Password',
+  },
+
+  replace: {
+    title: 'Replace Code',
+    confirm: 'Replace',
+    warning: (title) => `The old code of “${title}” goes for good.`,
+    whatStays: 'Its title, note, pin and scenes stay.',
+    done: 'Code replaced',
   },
 
   generate: {
@@ -169,20 +260,28 @@ export const TEXT = {
   save: {
     title: 'Save Code',
     category: 'Category',
-    chosenCategory: (name) => `Category: ${name}`,
+    story: 'Story',
+    noStory: 'None',
+    newStory: 'New story',
+    newStoryChoice: 'New story…',
+    andScanNext: 'Save and Scan Next',
+    saved: (title) => `Saved “${title}”`,
     newCategory: 'New category',
     newCategoryChoice: 'New category…',
     firstCategory: 'My codes',
     duplicate: (title) => `Already saved as '${title}'`,
+    duplicateInFormat: (title, format) => `Already saved as '${title}', but as ${format}`,
   },
 
   code: {
     label: (title, format) => `${title}, ${format} code`,
+    data: (bytes) => `Ticket data, ${count(bytes, 'byte')}`,
+    unnamed: (format) => `${format} code`,
+    addOn: 'Add-on',
     preview: 'Preview',
     drawing: 'Drawing the code',
     cantRedraw: "Can't redraw",
-    keepOriginal:
-      "Stubbook can't draw this code exactly. Keep the original; only its text is saved.",
+    keepOriginal: "Stubbook can't draw this code exactly. Keep the original.",
     useOriginal: 'Show the original, or this text.',
     tooLargeForScreen: 'This code is too long for this screen. Show the original, or this text.',
     needsFullScreen: 'This code is so long that it needs the whole screen.',

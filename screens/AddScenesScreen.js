@@ -38,7 +38,7 @@ export function AddScenesScreen() {
     return (
       <Screen header={header}>
         <EmptyState icon="ticket-outline" title={TEXT.scene.noCodes} hint={TEXT.scene.noCodesHint}>
-          <ScanButton />
+          <ScanButton destination={{ storyId }} />
         </EmptyState>
       </Screen>
     );

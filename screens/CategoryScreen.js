@@ -2,11 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '../components/basics/Button';
 import { EmptyState } from '../components/basics/EmptyState';
+import { IconButton } from '../components/basics/IconButton';
 import { CodeOptions } from '../components/codes/CodeOptions';
 import { CodeRow } from '../components/codes/CodeRow';
 import { GoHome } from '../components/frame/GoHome';
 import { Header } from '../components/frame/Header';
 import { Screen } from '../components/frame/Screen';
+import { AddMenu } from '../components/importing/AddMenu';
 import { EditList } from '../components/lists/EditList';
 import { ScanButton } from '../components/scan/ScanButton';
 import { useScrapbook } from '../contexts/ScrapbookContext';
@@ -34,7 +36,20 @@ export function CategoryScreen() {
   );
 
   return (
-    <Screen header={<Header title={category.name}>{editButton}</Header>} overlay={overlay}>
+    <Screen
+      header={
+        <Header title={category.name}>
+          <IconButton
+            icon="add"
+            label={TEXT.home.add}
+            color="accent"
+            onPress={() => overlay.open(AddMenu, { destination: { categoryId: id } })}
+          />
+          {editButton}
+        </Header>
+      }
+      overlay={overlay}
+    >
       {hasCodes ? (
         <EditList
           collection="codes"
@@ -58,7 +73,7 @@ export function CategoryScreen() {
         />
       ) : (
         <EmptyState icon="folder-open-outline" title={TEXT.categories.empty}>
-          <ScanButton categoryId={id} />
+          <ScanButton destination={{ categoryId: id }} />
         </EmptyState>
       )}
     </Screen>

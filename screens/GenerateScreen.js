@@ -10,7 +10,7 @@ import { PayloadField } from '../components/generate/PayloadField';
 import { PreviewPlaceholder } from '../components/generate/PreviewPlaceholder';
 import { ThinBarsAdvice } from '../components/generate/ThinBarsAdvice';
 import { useDebounced } from '../components/generate/useDebounced';
-import { useOpenSave } from '../hooks/useDraft';
+import { useAddingFlow } from '../hooks/useAddingFlow';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useRedraw } from '../hooks/useRedraw';
 import { TEXT } from '../locales/en';
@@ -20,8 +20,7 @@ const PREVIEW_DELAY_MS = 250;
 const isDrawable = (code) => code.payload !== '' && !checkTyped(code);
 
 export function GenerateScreen() {
-  const openSave = useOpenSave();
-  const { categoryId } = useLocalSearchParams();
+  const flow = useAddingFlow(useLocalSearchParams());
   const [typed, setTyped] = useState({ format: 'qr', payload: '' });
   const previewed = useDebounced(typed, PREVIEW_DELAY_MS);
   const { drawing } = useRedraw(previewed, isDrawable(previewed) ? 'now' : 'never');
@@ -35,7 +34,7 @@ export function GenerateScreen() {
     <Button
       title={TEXT.actions.save}
       disabled={!canSave}
-      onPress={() => openSave({ ...typed, source: 'generated', categoryId })}
+      onPress={() => flow.save({ code: { ...typed, source: 'generated' } })}
     />
   );
 

@@ -2,12 +2,12 @@ import { useRouter } from 'expo-router';
 import { CategoryNameDialog } from '../components/categories/CategoryNameDialog';
 import { CategoryRow } from '../components/categories/CategoryRow';
 import { Screen } from '../components/frame/Screen';
-import { AddMenu } from '../components/home/AddMenu';
 import { FirstCodeCard } from '../components/home/FirstCodeCard';
 import { HomeHeader } from '../components/home/HomeHeader';
 import { PinnedStrip } from '../components/home/PinnedStrip';
 import { QuickScanCard } from '../components/home/QuickScanCard';
 import { RecoveryNotice } from '../components/home/RecoveryNotice';
+import { AddMenu } from '../components/importing/AddMenu';
 import { CreateRow } from '../components/lists/CreateRow';
 import { GroupedList } from '../components/lists/GroupedList';
 import { CHEVRON } from '../components/lists/Row';
@@ -60,11 +60,22 @@ export function HomeScreen() {
     },
   ];
 
+  const moreChoices = [
+    {
+      title: TEXT.categories.newTitle,
+      detail: TEXT.home.categoryHint,
+      icon: 'folder-outline',
+      onPress: onNewCategory,
+    },
+    {
+      title: TEXT.stories.newTitle,
+      detail: TEXT.home.storyHint,
+      icon: 'map-outline',
+      onPress: onNewStory,
+    },
+  ];
   const header = (
-    <HomeHeader
-      onSearch={goTo('/search')}
-      onAdd={() => overlay.open(AddMenu, { onNewCategory, onNewStory })}
-    />
+    <HomeHeader onSearch={goTo('/search')} onAdd={() => overlay.open(AddMenu, { moreChoices })} />
   );
   const shortcuts = (
     <>

@@ -1,69 +1,90 @@
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { suggestTitle } from '../codes/suggestTitle';
 import { Button } from '../components/basics/Button';
-import { NAME_FIELD, TITLE_FIELD } from '../components/forms/fields';
+import { TITLE_FIELD } from '../components/forms/fields';
 import { FormField } from '../components/forms/FormField';
 import { GoHome } from '../components/frame/GoHome';
 import { Header } from '../components/frame/Header';
 import { Screen } from '../components/frame/Screen';
-import { Sheet } from '../components/frame/Sheet';
-import { CategoryField } from '../components/save/CategoryField';
-import { CategoryPicker, NEW_CATEGORY } from '../components/save/CategoryPicker';
 import { DraftSummary } from '../components/save/DraftSummary';
+import { CategoryFields } from '../components/save/FilingFields';
+import { ReplaceForm } from '../components/save/ReplaceForm';
+import { useFiling } from '../components/save/useFiling';
+import { useRedrawChecks } from '../components/save/useRedrawChecks';
+import { SPACE } from '../constants/sizes';
 import { useDevice } from '../contexts/DeviceContext';
+import { useTakeDraft } from '../contexts/DraftContext';
 import { useScrapbook } from '../contexts/ScrapbookContext';
-import { useReturnToOrigin } from '../hooks/useAddingFlow';
+import { useToast } from '../contexts/ToastContext';
+import { useAddingFlow } from '../hooks/useAddingFlow';
 import { useChange } from '../hooks/useChange';
-import { useTakeDraft } from '../hooks/useDraft';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useOverlay } from '../hooks/useOverlay';
 import { useSaving } from '../hooks/useSaving';
 import { TEXT } from '../locales/en';
-import { addCode } from '../store/changes/codes';
-import { findCategory, likeliestCategory, wholeScrapbook } from '../store/selectors';
+import { addCodes } from '../store/changes/codes';
+import { findCode } from '../store/selectors';
+import { toOneLine } from '../text/names';
 
 export function SaveScreen() {
   const draft = useTakeDraft();
-  return draft ? <SaveForm draft={draft} /> : <GoHome />;
-}
-
-function suggestValues(draft, scrapbook) {
-  const category = findCategory(scrapbook, draft.categoryId) ?? likeliestCategory(scrapbook);
-  const title = suggestTitle(draft);
-  if (category) return { title, categoryId: category.id };
-  return { title, categoryId: NEW_CATEGORY, name: TEXT.save.firstCategory };
+  const { replaceId } = useLocalSearchParams();
+  const replaced = useScrapbook(findCode, replaceId);
+  if (!draft) return <GoHome />;
+  return replaced ? <ReplaceForm draft={draft} replaced={replaced} /> : <SaveForm draft={draft} />;
 }
 
 function SaveForm({ draft }) {
+  const destination = useLocalSearchParams();
   const router = useRouter();
   const { newId } = useDevice();
+  const flow = useAddingFlow(destination);
   const save = useChange();
-  // The scrapbook as it was on opening: while the form slides away, the code that was just saved
-  // must not turn up as its own duplicate.
-  const [scrapbook] = useState(useScrapbook(wholeScrapbook));
-  const [defaultValues] = useState(() => suggestValues(draft, scrapbook));
-  const duplicate = scrapbook.codes.find(({ payload }) => payload === draft.payload);
+  const toast = useToast();
   const overlay = useOverlay();
+  const [codes] = useState(() => [{ source: 'scanned', ...draft.code, id: newId() }]);
+  const { checked, saveChecked } = useRedrawChecks(codes);
+  const code = checked[0] ?? codes[0];
+  const { form, resolve } = useFiling({ title: suggestTitle(draft.code, draft) });
   const saving = useSaving();
-  const returnToOrigin = useReturnToOrigin();
+  useLeaveGuard(form.formState.isDirty, saving);
 
-  const { control, handleSubmit, formState } = useForm({ mode: 'onChange', defaultValues });
-  const { value: categoryId, onChange } = useController({ control, name: 'categoryId' }).field;
-  const chosen = findCategory(scrapbook, categoryId);
-  const hasCategories = scrapbook.categories.length > 0;
-  useLeaveGuard(formState.isDirty, saving);
+  const saveAndThen = (leave) =>
+    form.handleSubmit(async ({ title, ...values }) => {
+      const write = ([ready]) =>
+        save(addCodes, { codes: [{ ...ready, title }], ...resolve(values) });
+      if (await saving.run(() => saveChecked(write))) leave(toOneLine(title));
+    });
 
-  const submit = handleSubmit(async ({ title, name }) => {
-    const code = { ...draft, id: newId(), title, category: chosen ?? { name } };
-    if (!(await saving.run(() => save(addCode, code)))) return;
-    returnToOrigin();
-    router.push(`/code/${code.id}`);
-  });
+  function showCode() {
+    flow.returnToOrigin();
+    // A code that was scanned for a story shows up there, as its newest scene.
+    if (!destination.storyId) router.push(`/code/${code.id}`);
+  }
 
-  const picker = (
-    <CategoryPicker categories={scrapbook.categories} value={categoryId} onChange={onChange} />
+  // The next Save offers the category that this one went into.
+  function scanNext(title) {
+    toast.show(TEXT.save.saved(title));
+    flow.scanAgain({ storyId: destination.storyId });
+  }
+
+  const saveButton = {
+    title: TEXT.actions.save,
+    isSaving: saving.isSaving,
+    onPress: saveAndThen(showCode),
+  };
+  const nextButton = {
+    title: TEXT.save.andScanNext,
+    kind: 'plain',
+    onPress: saveAndThen(scanNext),
+  };
+  const footer = (
+    <View style={styles.buttons}>
+      {draft.isFromCamera && <Button {...nextButton} style={styles.next} />}
+      <Button {...saveButton} style={styles.save} />
+    </View>
   );
 
   return (
@@ -71,41 +92,24 @@ function SaveForm({ draft }) {
       isModal
       scrolls
       header={<Header title={TEXT.save.title} closes />}
-      footer={<Button title={TEXT.actions.save} isSaving={saving.isSaving} onPress={submit} />}
+      footer={footer}
       overlay={overlay}
       isSaving={saving.isSaving}
     >
-      <DraftSummary draft={draft} duplicate={duplicate} />
-      <FormField control={control} field={TITLE_FIELD} selectTextOnFocus />
-      {hasCategories && (
-        <CategoryField
-          picker={picker}
-          chosenName={chosen?.name ?? TEXT.save.newCategoryChoice}
-          onOpenWheel={() =>
-            overlay.open(WheelSheet, { control, categories: scrapbook.categories })
-          }
-        />
-      )}
-      {!chosen && (
-        <FormField
-          control={control}
-          field={NAME_FIELD}
-          label={TEXT.save.newCategory}
-          placeholder={TEXT.categories.placeholder}
-          autoFocus={hasCategories && !overlay.isOpen}
-          selectTextOnFocus
-        />
-      )}
+      <DraftSummary
+        code={code}
+        isSwapped={draft.isSwapped}
+        isChecking={checked.length === 0}
+        onScanAgain={() => flow.scanAgain()}
+      />
+      <FormField control={form.control} field={TITLE_FIELD} selectTextOnFocus />
+      <CategoryFields control={form.control} overlay={overlay} />
     </Screen>
   );
 }
 
-function WheelSheet({ control, categories, onClose }) {
-  const { value, onChange } = useController({ control, name: 'categoryId' }).field;
-  const done = <Button title={TEXT.actions.done} onPress={onClose} />;
-  return (
-    <Sheet title={TEXT.save.category} onClose={onClose} footer={done}>
-      <CategoryPicker categories={categories} value={value} onChange={onChange} />
-    </Sheet>
-  );
-}
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACE.tight },
+  next: { flexShrink: 1 },
+  save: { flexGrow: 1 },
+});

@@ -1,68 +1,84 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { whyUnsavable } from '../codes/payload';
 import { createReadGate } from '../codes/readGate';
 import { Screen } from '../components/frame/Screen';
-import { ChooseCodeSheet } from '../components/scan/ChooseCodeSheet';
+import { ChooseCodeSheet } from '../components/importing/ChooseCodeSheet';
+import { ImportSheet } from '../components/importing/ImportSheet';
 import { NoCamera } from '../components/scan/NoCamera';
 import { ResultSheet } from '../components/scan/ResultSheet';
 import { ScanControls } from '../components/scan/ScanControls';
-import { ScanHint } from '../components/scan/ScanHint';
 import { useCameraAccess } from '../components/scan/useCameraAccess';
 import { useTorch } from '../components/scan/useTorch';
 import { Viewfinder } from '../components/scan/Viewfinder';
 import { CAMERA } from '../constants/colors';
-import { useCopy } from '../hooks/useCopy';
-import { useOpenSave } from '../hooks/useDraft';
+import { useAddingFlow } from '../hooks/useAddingFlow';
 import { useIsOnShow } from '../hooks/useIsOnShow';
 import { useOverlay } from '../hooks/useOverlay';
-import { usePictureScan } from '../hooks/usePictureScan';
 import { TEXT } from '../locales/en';
 
 export function QuickScanScreen() {
   return <ScanScreen isQuick />;
 }
 
-export function ScanScreen({ isQuick }) {
-  const { categoryId } = useLocalSearchParams();
+export function ScanScreen({ isQuick = false }) {
+  const destination = useLocalSearchParams();
   const router = useRouter();
+  const flow = useAddingFlow(destination);
   const access = useCameraAccess();
   const isOnShow = useIsOnShow();
   const torch = useTorch();
-  const copy = useCopy();
-  const openSave = useOpenSave();
+  const overlay = useOverlay();
   const [gate] = useState(createReadGate);
   const [hasFailed, setFailed] = useState(false);
-  // Closing a sheet starts a new round, and with it a new viewfinder.
-  const [round, setRound] = useState(0);
-  const overlay = useOverlay();
-  const [wasOpen, setWasOpen] = useState(false);
-  if (wasOpen !== overlay.isOpen) {
-    setWasOpen(overlay.isOpen);
-    if (wasOpen) setRound(round + 1);
+  const takesOneCode = isQuick || Boolean(destination.replaceId);
+
+  const askToChoose = (page) => overlay.open(ChooseCodeSheet, { pages: [page], onChoose: take });
+
+  function showResult(code, reading) {
+    overlay.open(ResultSheet, {
+      code,
+      reading,
+      copies: isQuick,
+      onSave: flow.save,
+      onChoose: askToChoose,
+      onDone: () => router.back(),
+    });
   }
 
-  function takeCode(code) {
-    const onSave = () => openSave({ ...code, source: 'scanned', categoryId });
-    if (isQuick) copy(code);
-    if (isQuick || whyUnsavable(code))
-      overlay.open(ResultSheet, { code, onSave, onDone: () => router.back() });
-    else onSave();
+  function take(find) {
+    if (isQuick || whyUnsavable(find.code)) showResult(find.code, Promise.resolve(find));
+    else flow.save({ ...find, isFromCamera: true });
   }
 
-  const picture = usePictureScan((codes) => {
-    if (codes.length === 1) takeCode(codes[0]);
-    else overlay.open(ChooseCodeSheet, { codes, onChoose: takeCode });
-  });
+  function onRead(sighting) {
+    // Quick Scan's sheet is already up, or the owner has turned to a picture instead.
+    if (overlay.isOpen) return;
+    if (!sighting.choices) take(sighting);
+    else if (takesOneCode) askToChoose(sighting.choices);
+    else flow.review({ pages: [sighting.choices], failures: [] });
+  }
+
+  function choosePictures() {
+    overlay.open(ImportSheet, {
+      source: 'pictures',
+      destination,
+      onChoose: takesOneCode ? take : undefined,
+    });
+  }
 
   const hasCamera = access === 'granted' && !hasFailed;
-  const viewfinder = hasCamera && isOnShow && !picture.isBusy && (
+  const viewfinder = hasCamera && isOnShow && (
     <Viewfinder
-      key={round}
+      // Closing a sheet starts a new read.
+      key={overlay.timesClosed}
       gate={gate}
+      hint={isQuick ? TEXT.scan.quickHint : TEXT.scan.saveHint}
       isPaused={overlay.isOpen}
       isTorchOn={torch.isOn}
-      onRead={takeCode}
+      onDetect={(code, reading) => isQuick && showResult(code, reading)}
+      onRead={onRead}
       onFailure={() => setFailed(true)}
     />
   );
@@ -72,9 +88,12 @@ export function ScanScreen({ isQuick }) {
       palette={CAMERA}
       backdrop={viewfinder}
       header={
-        <ScanControls picture={picture} torch={torch} showsTorch={hasCamera && torch.exists} />
+        <ScanControls
+          torch={hasCamera && torch.exists ? torch : null}
+          onPictures={choosePictures}
+        />
       }
-      footer={hasCamera && <ScanHint text={isQuick ? TEXT.scan.quickHint : TEXT.scan.saveHint} />}
+      footer={hasCamera && <View style={styles.roomForTheHint} />}
       overlay={overlay}
     >
       {(access === 'denied' || hasFailed) && (
@@ -83,3 +102,8 @@ export function ScanScreen({ isQuick }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps a toast above the viewfinder's hint and button.
+  roomForTheHint: { height: 104, pointerEvents: 'none' },
+});

@@ -11,6 +11,7 @@ import { ErrorScreen } from './ErrorScreen';
 const RISING_ROUTES = [
   'scan',
   'quick-scan',
+  'review',
   'code/[id]',
   'story/[id]/index',
   'story/[id]/add-scenes',

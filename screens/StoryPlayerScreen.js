@@ -2,6 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '../components/basics/Button';
 import { IconButton } from '../components/basics/IconButton';
+import { CodeDetailsSheet } from '../components/codes/CodeDetailsSheet';
 import { GoHome } from '../components/frame/GoHome';
 import { Header } from '../components/frame/Header';
 import { Screen } from '../components/frame/Screen';
@@ -74,7 +75,14 @@ function Playback({ story, scenes, editAction }) {
       index={index}
       onIndexChange={goTo}
       pageLabels={TEXT.scene}
-      actions={[editAction]}
+      actions={[
+        {
+          icon: 'information-circle-outline',
+          label: TEXT.code.details,
+          onPress: () => overlay.open(CodeDetailsSheet, { code: scenes[index].code }),
+        },
+        editAction,
+      ]}
       progress={
         continueButton || <StoryProgress scenes={scenes} index={index} onPress={showScenes} />
       }

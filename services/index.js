@@ -1,14 +1,14 @@
 import { randomUUID } from 'expo-crypto';
-import { Fragment } from 'react';
 import PagerView from 'react-native-pager-view';
 import { confirm } from './alerts';
 import { onBackButton } from './backButton';
 import { brightness } from './brightness';
 import { camera } from './camera';
-import { copyText } from './clipboard';
+import { clipboard } from './clipboard';
+import { files } from './files';
 import { vibrate } from './haptics';
 import { keepAwake } from './keepAwake';
-import { pictures } from './pictures';
+import { reader, ReaderHost } from './reader';
 import { openSettings } from './settings';
 import { spareFile } from './spareFile';
 import { storage } from './storage';
@@ -17,16 +17,17 @@ import { storage } from './storage';
 export const phone = {
   brightness,
   camera,
+  clipboard,
   confirm,
-  copyText,
-  // Wraps the app's screens.
-  Host: Fragment,
+  files,
+  // Wraps the app's screens, for a device part that needs a view of its own.
+  Host: ReaderHost,
   keepAwake,
   newId: randomUUID,
   onBackButton,
   openSettings,
   Pager: PagerView,
-  pictures,
+  reader,
   spareFile,
   storage,
   vibrate,

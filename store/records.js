@@ -20,6 +20,15 @@ const moment = v.pipe(
   v.check((date) => !Number.isNaN(Date.parse(date))),
 );
 const listed = { id: text, sortIndex: integer };
+const between = (min, max) => v.pipe(integer, v.minValue(min), v.maxValue(max));
+
+const original = v.object({
+  bytes: v.pipe(text, v.base64()),
+  charsets: v.optional(v.array(v.object({ at: between(0, Infinity), eci: between(0, 999_999) }))),
+  isGs1: v.optional(v.boolean()),
+  addOn: v.optional(v.pipe(text, v.digits())),
+  oddity: v.optional(text),
+});
 
 const SCHEMAS = {
   categories: v.object({ ...listed, name: text, createdAt: v.optional(moment) }),
@@ -34,6 +43,9 @@ const SCHEMAS = {
     createdAt: v.optional(moment),
     updatedAt: v.optional(moment),
     pinned: v.optional(v.boolean()),
+    original: v.nullish(original),
+    check: v.optional(v.picklist(['matches', 'differs'])),
+    hint: v.optional(v.object({ mask: between(0, 7), version: between(1, 40) })),
   }),
   scenes: v.object({ ...listed, storyId: text, codeId: text, note: v.string() }),
   appState: v.object({
@@ -47,7 +59,7 @@ const SCHEMAS = {
 };
 
 // A record is of no use without these. Any other invalid field gets its default, or is dropped.
-const ESSENTIAL_FIELDS = ['id', 'name', 'payload', 'format', 'storyId', 'codeId'];
+const ESSENTIAL_FIELDS = ['id', 'name', 'payload', 'format', 'original', 'storyId', 'codeId'];
 const DEFAULTS = {
   ...FIRST_APP_STATE,
   title: TEXT.recovery.untitled,

@@ -1,4 +1,4 @@
-import { CAMERA, DARK, LIGHT, PAPER } from '../constants/colors';
+import { CAMERA, DARK, LIGHT, PAPER, TINTS } from '../constants/colors';
 
 const WCAG_AA = 4.5;
 const SURFACES = ['page', 'card', 'field'];
@@ -7,7 +7,8 @@ const GROUNDS_BY_TEXT = {
   quiet: [...SURFACES, 'accentTint'],
   accent: [...SURFACES, 'accentTint'],
   danger: ['card', 'dangerTint'],
-  caution: ['cautionTint'],
+  caution: ['card', 'cautionTint'],
+  ...Object.fromEntries(TINTS.map((tint) => [tint, [...SURFACES, `${tint}Tint`]])),
   onAccent: ['accentFill'],
 };
 

@@ -3,14 +3,19 @@ import { RADIUS } from '../../constants/sizes';
 import { useColors } from '../../contexts/PaletteContext';
 import { Icon } from './Icon';
 
-const FILLS = { accent: 'accentTint', danger: 'dangerTint', quiet: 'field' };
+// A rounded square in the tint of a palette colour.
+export function Tile({ color, isLarge, children }) {
+  const backgroundColor = useColors()[`${color}Tint`];
+  return (
+    <View style={[styles.tile, isLarge && styles.large, { backgroundColor }]}>{children}</View>
+  );
+}
 
 export function IconTile({ icon, color = 'accent', isLarge }) {
-  const colors = useColors();
   return (
-    <View style={[styles.tile, isLarge && styles.large, { backgroundColor: colors[FILLS[color]] }]}>
+    <Tile color={color} isLarge={isLarge}>
       <Icon name={icon} size={isLarge ? 30 : 20} color={color} />
-    </View>
+    </Tile>
   );
 }
 

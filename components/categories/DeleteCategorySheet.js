@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useScrapbook } from '../../contexts/ScrapbookContext';
 import { useChange } from '../../hooks/useChange';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -9,36 +8,26 @@ import { MenuSheet } from '../frame/MenuSheet';
 import { MoveToSheet } from './MoveToSheet';
 
 // Asks what should become of the codes in a category that is being deleted.
-export function DeleteCategorySheet({ category, onClose }) {
+export function DeleteCategorySheet({ category, open, onClose }) {
   const { id, name } = category;
   const save = useChange();
   const { confirmDelete } = useConfirm();
   const codes = useScrapbook(codesIn, id);
   const sceneCount = useScrapbook(countScenesOf, codes);
-  const [isMoving, setMoving] = useState(false);
+  const question = TEXT.actions.confirmDelete(name);
+
+  const onMove = (target) => save(deleteCategoryMovingCodes, { id, category: target });
 
   async function askToDeleteAll() {
-    onClose();
     const message = TEXT.categories.deleteMessage(codes.length, sceneCount);
-    if (await confirmDelete(TEXT.actions.confirmDelete(name), message))
-      save(deleteCategoryAndCodes, { id });
-  }
-
-  if (isMoving) {
-    return (
-      <MoveToSheet
-        fromId={id}
-        onMove={(target) => save(deleteCategoryMovingCodes, { id, category: target })}
-        onClose={onClose}
-      />
-    );
+    if (await confirmDelete(question, message)) save(deleteCategoryAndCodes, { id });
   }
 
   const choices = [
     {
       title: TEXT.categories.moveCodes(codes.length),
       icon: 'folder-outline',
-      onPress: () => setMoving(true),
+      onPress: () => open(MoveToSheet, { fromId: id, onMove }),
     },
     {
       title: TEXT.categories.deleteCodes(codes.length),
@@ -50,7 +39,7 @@ export function DeleteCategorySheet({ category, onClose }) {
   ];
   return (
     <MenuSheet
-      title={TEXT.actions.confirmDelete(name)}
+      title={question}
       message={TEXT.categories.holds(codes.length)}
       choices={choices}
       onClose={onClose}

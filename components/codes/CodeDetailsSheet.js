@@ -1,25 +1,27 @@
-import { useCopy } from '../../hooks/useCopy';
+import { useAddingFlow } from '../../hooks/useAddingFlow';
 import { TEXT } from '../../locales/en';
-import { AppText } from '../basics/AppText';
-import { ButtonRow } from '../basics/ButtonRow';
+import { StatusLine } from '../basics/StatusLine';
 import { Sheet } from '../frame/Sheet';
-import { FormatBadge } from './FormatBadge';
-import { PayloadText } from './PayloadText';
+import { CheckStatus } from './CheckStatus';
+import { CodeContent } from './CodeContent';
+import { CopyButtons } from './CopyButtons';
 
 export function CodeDetailsSheet({ code, onClose }) {
-  const copy = useCopy();
-  const buttons = [
-    { title: TEXT.actions.done, kind: 'second', onPress: onClose },
-    { title: TEXT.actions.copy, icon: 'copy-outline', onPress: () => copy(code) },
-  ];
+  const flow = useAddingFlow({ replaceId: code.id });
+
+  function scanAgain() {
+    onClose();
+    flow.scan();
+  }
 
   return (
-    <Sheet title={code.title} onClose={onClose} footer={<ButtonRow buttons={buttons} />}>
-      <FormatBadge code={code} />
-      <PayloadText code={code} />
-      <AppText type="detail" color="quiet">
-        {TEXT.code.origin(TEXT.code.origins[code.source], code.createdAt)}
-      </AppText>
+    <Sheet title={code.title} onClose={onClose} footer={<CopyButtons code={code} />}>
+      <CodeContent code={code} />
+      <CheckStatus code={code} onScanAgain={scanAgain} />
+      <StatusLine
+        icon="calendar-outline"
+        text={TEXT.code.origin(TEXT.code.origins[code.source], code.createdAt)}
+      />
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
-import { formatLabel } from '../../codes/formats';
+import { kindAndFormat } from '../../codes/meaning/meaningOf';
 import { CHEVRON, Row } from '../lists/Row';
 import { CodeThumbnail } from './CodeThumbnail';
 
@@ -10,7 +10,7 @@ export const CodeRow = memo(function CodeRow({ code, ...props }) {
   return (
     <Row
       title={code.title}
-      detail={formatLabel(code)}
+      detail={kindAndFormat(code)}
       leading={<CodeThumbnail code={code} />}
       trailing={CHEVRON}
       onPress={() => router.navigate(`/code/${code.id}`)}

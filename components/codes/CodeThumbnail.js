@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { byteCount } from '../../codes/content';
 import { squeezeDrawing } from '../../codes/fitDrawing';
 import { PAPER } from '../../constants/colors';
 import { RADIUS } from '../../constants/sizes';
@@ -14,13 +15,13 @@ import { formatIcon } from './formatIcon';
 
 const SPACE_INSIDE = { width: 38, height: 38 };
 // Past either of these, a thumbnail is a grey smudge.
-const MAX_CHARACTERS = 160;
+const MAX_BYTES = 160;
 const MAX_MODULES = 220;
 
 export const CodeThumbnail = memo(function CodeThumbnail({ code, rowId = code.id }) {
   const isVisible = useIsRowVisible(rowId);
   const isFocused = useIsFocused();
-  const isSparse = code.payload.length <= MAX_CHARACTERS;
+  const isSparse = byteCount(code) <= MAX_BYTES;
   const { drawing } = useRedraw(code, isSparse && isVisible && isFocused ? 'ahead' : 'never');
 
   return (

@@ -1,3 +1,4 @@
+import { describeData } from '../../codes/meaning/shownText';
 import { readableText } from '../../codes/payload';
 import { AppText } from '../basics/AppText';
 
@@ -6,10 +7,19 @@ function typeFor(text, smallest) {
   return text.length <= 80 ? 'payloadMedium' : smallest;
 }
 
-export function PayloadText({ code, smallest = 'payload', ...props }) {
+export function PayloadText({ code, smallest = 'payload', type, ...props }) {
+  const data = describeData(code);
+  if (data) {
+    return (
+      <AppText type={type ? 'body' : 'codeTitle'} {...props}>
+        {data}
+      </AppText>
+    );
+  }
+
   const text = readableText(code);
   return (
-    <AppText type={typeFor(text, smallest)} selectable {...props}>
+    <AppText type={type ?? typeFor(text, smallest)} selectable {...props}>
       {text}
     </AppText>
   );

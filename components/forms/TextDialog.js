@@ -15,7 +15,8 @@ export function TextDialog({
   onSave,
   onSaved,
   onClose,
-  ...fieldProps
+  placeholder,
+  findError,
 }) {
   const { confirmDiscard } = useConfirm();
   const { isSaving, run } = useSaving();
@@ -47,7 +48,8 @@ export function TextDialog({
         field={field}
         autoFocus
         onSubmitEditing={submit}
-        {...fieldProps}
+        placeholder={placeholder}
+        findError={findError}
       />
     </Dialog>
   );

@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.screen,
     paddingTop: SPACE.tight,
     paddingBottom: SPACE.parts,
+    pointerEvents: 'box-none',
   },
   overFooter: { top: SPACE.tight },
 });

@@ -13,7 +13,12 @@ function renderItem({ item, index, section }) {
 }
 
 function renderHeading({ section }) {
-  return section.title ? <SectionHeading title={section.title} button={section.button} /> : null;
+  return (
+    <>
+      {Boolean(section.title) && <SectionHeading title={section.title} button={section.button} />}
+      {section.illustration}
+    </>
+  );
 }
 
 function renderEmptyRow({ section }) {
@@ -22,7 +27,7 @@ function renderEmptyRow({ section }) {
 }
 
 // Cards of rows. A section has `data` and `renderRow`, and may have a `key`, a `title`, a `button`
-// beside the title and an `emptyRow`.
+// beside the title, an `illustration` under it and an `emptyRow`.
 export function GroupedList({ sections, header }) {
   const visibleRows = useVisibleRows();
   const listProps = useListProps(visibleRows);

@@ -9,7 +9,7 @@ import Animated, {
 import { Path, Svg } from 'react-native-svg';
 import { CAMERA, WHITE } from '../../constants/colors';
 
-const SIZE = 236;
+export const GUIDE_SIZE = 236;
 const CORNERS = [
   'M4 48V28A24 24 0 0 1 28 4H48',
   'M188 4H208A24 24 0 0 1 232 28V48',
@@ -17,7 +17,7 @@ const CORNERS = [
   'M48 232H28A24 24 0 0 1 4 208V188',
 ].join('');
 
-// Only a hint: a code is read anywhere in the picture.
+// A lone code is read anywhere in the picture. Of several, the one in here is taken.
 export function FramingGuide({ isLocked }) {
   const scale = useSharedValue(1);
   const motion = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -30,7 +30,7 @@ export function FramingGuide({ isLocked }) {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.centre]}>
       <Animated.View style={motion}>
-        <Svg width={SIZE} height={SIZE}>
+        <Svg width={GUIDE_SIZE} height={GUIDE_SIZE}>
           <Path
             d={CORNERS}
             fill="none"

@@ -1,16 +1,44 @@
-import { whyUnsavable } from '../../codes/payload';
-import { useCopy } from '../../hooks/useCopy';
+import { use, useEffect, useState } from 'react';
+import { isBinary, whyUnsavable } from '../../codes/payload';
+import { ClosingContext } from '../../contexts/OverlayContext';
+import { useTimeout } from '../../hooks/useTimeout';
 import { TEXT } from '../../locales/en';
 import { Button } from '../basics/Button';
 import { ButtonRow } from '../basics/ButtonRow';
 import { Notice } from '../basics/Notice';
-import { FormatBadge } from '../codes/FormatBadge';
-import { PayloadText } from '../codes/PayloadText';
+import { StatusLine } from '../basics/StatusLine';
+import { CodeContent } from '../codes/CodeContent';
+import { CopyButtons } from '../codes/CopyButtons';
 import { Sheet } from '../frame/Sheet';
+import { useQuickCopy } from './useQuickCopy';
 
-export function ResultSheet({ code, onSave, onDone, onClose }) {
-  const copy = useCopy();
+// Shows `code` at once, and then what `reading` resolves to: a result of `judgeStill`.
+export function ResultSheet({
+  code: firstCode,
+  reading,
+  copies,
+  onSave,
+  onChoose,
+  onDone,
+  onClose,
+}) {
+  const [sighting, setSighting] = useState(null);
+  const [wantsToSave, setWantsToSave] = useState(false);
+  const isClosing = use(ClosingContext);
+  const code = sighting?.code ?? firstCode;
   const obstacle = whyUnsavable(code);
+  useQuickCopy({ code: firstCode, reading, isWanted: copies && !isClosing });
+
+  useEffect(() => {
+    reading.then(setSighting);
+  }, [reading]);
+
+  // Save… waits for the still, which has the bytes.
+  function save() {
+    setWantsToSave(false);
+    if (!obstacle) onSave(sighting);
+  }
+  useTimeout(save, wantsToSave && sighting && !isClosing ? 0 : null);
 
   function finish() {
     onClose();
@@ -19,10 +47,15 @@ export function ResultSheet({ code, onSave, onDone, onClose }) {
 
   const footer = (
     <>
-      <Button title={TEXT.actions.copy} icon="copy-outline" onPress={() => copy(code)} />
+      <CopyButtons code={code} />
       <ButtonRow
         buttons={[
-          { title: TEXT.scan.save, kind: 'second', disabled: Boolean(obstacle), onPress: onSave },
+          {
+            title: wantsToSave && !sighting ? TEXT.scan.reading : TEXT.scan.save,
+            kind: isBinary(code) ? 'main' : 'second',
+            disabled: Boolean(obstacle),
+            onPress: () => setWantsToSave(true),
+          },
           { title: TEXT.actions.done, kind: 'second', onPress: finish },
         ]}
       />
@@ -33,8 +66,17 @@ export function ResultSheet({ code, onSave, onDone, onClose }) {
   return (
     <Sheet title={TEXT.scan.result} onClose={onClose} footer={footer}>
       {obstacle && <Notice kind="caution" message={TEXT.scan.unsavable[obstacle]} />}
-      <FormatBadge code={code} />
-      <PayloadText code={code} />
+      {sighting?.isSwapped && (
+        <StatusLine icon="scan-outline" color="accent" text={TEXT.scan.swapped} />
+      )}
+      {sighting?.choices && (
+        <Notice
+          kind="info"
+          message={TEXT.scan.inView(sighting.choices.finds.length)}
+          action={{ title: TEXT.scan.choose, onPress: () => onChoose(sighting.choices) }}
+        />
+      )}
+      <CodeContent code={code} />
     </Sheet>
   );
 }

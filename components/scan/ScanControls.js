@@ -5,7 +5,8 @@ import { TEXT } from '../../locales/en';
 import { IconButton } from '../basics/IconButton';
 import { BackButton } from '../frame/BackButton';
 
-export function ScanControls({ picture, torch, showsTorch }) {
+// `torch` is null where there is none to light.
+export function ScanControls({ torch, onPictures }) {
   return (
     <View style={styles.row}>
       <BackButton closes fill={GLASS} />
@@ -14,10 +15,9 @@ export function ScanControls({ picture, torch, showsTorch }) {
         icon="image-outline"
         label={TEXT.scan.picture}
         fill={GLASS}
-        disabled={picture.isBusy}
-        onPress={picture.choose}
+        onPress={onPictures}
       />
-      {showsTorch && (
+      {torch && (
         <IconButton
           repeats
           role="switch"

@@ -1,17 +1,23 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
-import { decode } from './decode';
+import { readBarcodes } from 'zxing-wasm/reader';
+import { readSymbol } from '../../codes/readSymbol';
+import { cameraEvent } from '../samples/cameraEvent';
 import { usePreview } from './previewState';
+import { zxingReady } from './reader';
 
-const FRAME = { width: 780, height: 1688 };
-const CODE_SIZE = 400;
+const FRAME = { width: 1080, height: 1920 };
+const CODE_SIZE = 460;
 const FRAME_MS = 200;
+const STILL_MS = 150;
 const UNSTEADY_HAND_RADIANS = -0.012;
 
-const nothingToRefresh = async () => {};
+async function permission() {
+  return { granted: usePreview.getState().camera !== 'denied', canAskAgain: false };
+}
 
 export function useCameraPermissions() {
   const granted = usePreview(({ camera }) => camera !== 'denied');
-  return [{ granted, status: granted ? 'granted' : 'denied' }, nothingToRefresh, nothingToRefresh];
+  return [{ granted }, permission, permission];
 }
 
 function paint(context, image) {
@@ -25,15 +31,27 @@ function paint(context, image) {
   if (!image) return;
 
   const isSquare = image.width === image.height;
-  const scale = Math.min((isSquare ? CODE_SIZE : 0.9 * width) / image.width, height / image.height);
+  const scale = Math.min((isSquare ? CODE_SIZE : 0.8 * width) / image.width, height / image.height);
   context.translate(width / 2, height / 2);
   context.rotate(UNSTEADY_HAND_RADIANS);
   context.scale(scale, scale);
   context.drawImage(image, -image.width / 2, -image.height / 2);
 }
 
+// Android reports only the first code of a frame, and misses light-on-dark ones.
+async function detect(pixels, platform) {
+  await zxingReady;
+  const options = { textMode: 'Plain', tryInvert: platform === 'ios' };
+  const symbols = await readBarcodes(pixels, options);
+  const codes = symbols.map((symbol) =>
+    readSymbol({ ...symbol, format: symbol.format.replace('Ext', '') }),
+  );
+  const events = codes.filter(Boolean).map((code) => cameraEvent(code, platform));
+  return events.filter(Boolean).slice(0, platform === 'ios' ? Infinity : 1);
+}
+
 // Takes expo-camera's props. It decodes the pixels that it shows, and reports on every frame.
-export function CameraStandIn({ ref, active, enableTorch, barcodeScannerSettings, ...handlers }) {
+export function CameraStandIn({ ref, active, enableTorch, ...handlers }) {
   const canvasRef = useRef(null);
   const image = usePreview((state) => state.imageInView);
   const [isPaused, setPaused] = useState(false);
@@ -45,20 +63,20 @@ export function CameraStandIn({ ref, active, enableTorch, barcodeScannerSettings
       // After a read, a person lowers the phone.
       usePreview.setState({ imageInView: null });
     },
+    async takePictureAsync() {
+      const canvas = canvasRef.current;
+      await new Promise((resolve) => setTimeout(resolve, STILL_MS));
+      if (!isRunning || usePreview.getState().camera === 'noStills') throw new Error('No picture');
+      const still = await new Promise((resolve) => canvas.toBlob(resolve, 'image/jpeg', 0.9));
+      return { uri: URL.createObjectURL(still), ...FRAME };
+    },
   }));
 
   const start = useEffectEvent(() => {
     if (usePreview.getState().camera === 'broken') handlers.onMountError({ message: 'No camera' });
     else handlers.onCameraReady();
   });
-
-  const scanFrame = useEffectEvent(async (context) => {
-    const pixels = context.getImageData(0, 0, FRAME.width, FRAME.height);
-    const events = await decode(pixels, usePreview.getState().platform);
-    events
-      .filter(({ type }) => barcodeScannerSettings.barcodeTypes.includes(type))
-      .forEach((event) => handlers.onBarcodeScanned(event));
-  });
+  const report = useEffectEvent((event) => handlers.onBarcodeScanned(event));
 
   useEffect(() => start(), []);
 
@@ -66,7 +84,13 @@ export function CameraStandIn({ ref, active, enableTorch, barcodeScannerSettings
     if (!isRunning) return;
     const context = canvasRef.current.getContext('2d', { willReadFrequently: true });
     paint(context, image);
-    const timer = image && setInterval(() => scanFrame(context), FRAME_MS);
+    if (!image) return;
+
+    // The picture does not move, so one decoding serves every frame.
+    const pixels = context.getImageData(0, 0, FRAME.width, FRAME.height);
+    let events = [];
+    detect(pixels, usePreview.getState().platform).then((found) => (events = found));
+    const timer = setInterval(() => events.forEach((event) => report(event)), FRAME_MS);
     return () => clearInterval(timer);
   }, [image, isRunning]);
 

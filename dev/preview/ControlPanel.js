@@ -1,5 +1,7 @@
 import bwipjs from 'bwip-js/generic';
+import { contentOf } from '../../codes/content';
 import { formatLabel, FORMATS } from '../../codes/formats';
+import { railTicket } from '../samples/railTicket';
 import { SAMPLE_CODES } from '../samples/sampleCodes';
 import { SAMPLE_SCRAPBOOK } from '../samples/sampleScrapbook';
 import { usePreview } from './previewState';
@@ -8,6 +10,7 @@ import { spareFile } from './spareFile';
 const CAMERAS = {
   working: 'Works',
   torchless: 'Has no torch',
+  noStills: 'Takes no stills',
   denied: 'Is denied',
   broken: 'Fails',
 };
@@ -21,10 +24,17 @@ async function holdUp(file) {
 }
 
 // Printed without the app's own drawing code, on off-white paper.
-function printSample({ format, payload }) {
+function printSample(code) {
+  const { format } = code;
   const bcid = FORMATS[format].encoder ?? format;
   const paper = { padding: 12, backgroundcolor: 'F3EEE2' };
-  const svg = bwipjs.toSVG({ bcid, text: payload, includecheck: format === 'code93', ...paper });
+  const svg = bwipjs.toSVG({
+    bcid,
+    text: contentOf(code).bytes,
+    binarytext: true,
+    includecheck: format === 'code93',
+    ...paper,
+  });
   const [, width, height] = svg.match(/viewBox="0 0 (\d+) (\d+)"/);
   const sized = svg.replace('<svg', `<svg width="${width}" height="${height}"`);
   return new Blob([sized], { type: 'image/svg+xml' });
@@ -56,6 +66,7 @@ export function ControlPanel() {
             {formatLabel(code)}
           </button>
         ))}
+        <button onClick={() => holdUp(printSample(railTicket()))}>Rail ticket</button>
       </div>
       <label>
         Your own image

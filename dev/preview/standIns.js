@@ -1,10 +1,11 @@
 import { randomUUID } from 'expo-crypto';
-import { copyText } from '../../services/clipboard';
+import { clipboard } from '../../services/clipboard';
 import { storage } from '../../services/storage';
 import { CameraStandIn, useCameraPermissions } from './CameraStandIn';
+import { files } from './files';
 import { PagerStandIn } from './PagerStandIn';
-import { pictures } from './pictures';
 import { usePreview } from './previewState';
+import { reader } from './reader';
 import { SafeAreaStandIn } from './SafeAreaStandIn';
 import { spareFile } from './spareFile';
 
@@ -37,8 +38,9 @@ export const standIns = {
     useCameraPermissions,
     hasTorch: async () => getState().camera !== 'torchless',
   },
+  clipboard,
   confirm,
-  copyText,
+  files,
   Host: SafeAreaStandIn,
   keepAwake: {
     hold: async () => setState({ isAwake: true }),
@@ -48,7 +50,7 @@ export const standIns = {
   onBackButton: onEscapeKey,
   openSettings: async () => setState({ isPanelOpen: true }),
   Pager: PagerStandIn,
-  pictures,
+  reader,
   spareFile,
   storage,
   vibrate: async () => setState(({ vibrations }) => ({ vibrations: vibrations + 1 })),

@@ -1,4 +1,5 @@
 import { buildScrapbook } from './buildScrapbook';
+import { railTicket } from './railTicket';
 import { SAMPLE_CODES } from './sampleCodes';
 
 const sample = (format) => SAMPLE_CODES.find((code) => code.format === format);
@@ -12,7 +13,7 @@ export const SAMPLE_SCRAPBOOK = buildScrapbook({
       { title: 'Tile museum', payload: 'https://example.org/tickets/8F3K-22QD?adults=2' },
       { title: 'Train to Porto', ...sample('aztec') },
       { title: 'Hotel check-in', payload: 'BOOKING 4471-0923 / 2 NIGHTS' },
-      { title: 'Night train home', format: 'aztec', payload: '#UT019999000010-' },
+      { title: 'Night train home', ...railTicket() },
     ],
     Cards: [
       { title: 'Gym card', ...sample('code128'), pinned: true },

@@ -2,9 +2,9 @@ import { findByName, toOneLine } from '../../text/names';
 import { addRecords, byId, keep, removeRecord, updateRecord } from '../lists';
 import { codesIn, findCategory } from '../selectors';
 
-export function addCategory(scrapbook, { name }, { newId, now }) {
+export function addCategory(scrapbook, { id, name }, { newId, now }) {
   if (findByName(scrapbook.categories, name)) return scrapbook;
-  const category = { id: newId(), name: toOneLine(name), createdAt: now };
+  const category = { id: id ?? newId(), name: toOneLine(name), createdAt: now };
   return addRecords(scrapbook, 'categories', [category]);
 }
 
@@ -12,8 +12,8 @@ export function renameCategory(scrapbook, { id, name }) {
   return updateRecord(scrapbook, 'categories', id, { name: toOneLine(name) });
 }
 
-// Puts codes, new or not, at the end of a category. `category` is a saved one, or just `{ name }`
-// for one that is created unless that name exists.
+// Puts codes, new or not, at the end of a category. `category` is a saved one, or else it is
+// created unless its name exists.
 export function fileCodes(scrapbook, { codes, category }, stamp) {
   const chosen = findCategory(scrapbook, category.id);
   const next = chosen ? scrapbook : addCategory(scrapbook, category, stamp);

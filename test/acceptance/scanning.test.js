@@ -43,11 +43,11 @@ test('Quick Scan, unsaved', async () => {
 
   await tap('Quick Scan');
   await scan({ format: 'ean13', payload: '2001234567893' });
-  phone.clipboard = null;
+  phone.copied = null;
   await tap('Copy');
   await tap('Done');
 
-  expect(phone.clipboard.text).toBe('2001234567893');
+  expect(phone.copied.text).toBe('2001234567893');
   expect(button('Cards, 1 code')).toBeOnTheScreen();
   expect(phone.storage.stored('codes')).toHaveLength(1);
 });
@@ -61,7 +61,7 @@ test('Code 93', async () => {
   await tap('Copy');
 
   expect(screen.getByText('This format can be read but not saved')).toBeOnTheScreen();
-  expect(phone.clipboard.text).toBe('AB-93');
+  expect(phone.copied.text).toBe('AB-93');
 });
 
 test('Generate Code 128', async () => {

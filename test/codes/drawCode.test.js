@@ -1,4 +1,6 @@
 import { drawCode, recallRedraw } from '../../codes/drawCode';
+import { readQrHint } from '../../codes/readSymbol';
+import { railTicket } from '../../dev/samples/railTicket';
 import { watchEncoder } from '../support/encoder';
 import { readSvg } from '../support/readBack';
 
@@ -44,6 +46,35 @@ test('a code is encoded only once', () => {
   drawCode({ format: 'qr', payload: 'twice' });
 
   expect(encoded()).toEqual(['twice']);
+});
+
+describe('a QR code with a hint', () => {
+  const hinted = (payload, hint) => readSvg(drawCode({ format: 'qr', payload, hint }));
+
+  test('is drawn with that mask and version', async () => {
+    const hint = { mask: 5, version: 3 };
+
+    expect(readQrHint(await hinted('with a hint', hint))).toEqual(hint);
+  });
+
+  test('is still drawn when the hint is unusable', async () => {
+    const payload = 'too long for the smallest version';
+
+    expect((await hinted(payload, { mask: 0, version: 1 })).text).toBe(payload);
+  });
+});
+
+test('fifty tickets of 1,000 bytes are all remembered', () => {
+  const hint = { mask: 0, version: 26 };
+  const tickets = Array.from({ length: 50 }, (_, index) => ({
+    ...railTicket(1000, index + 1),
+    format: 'qr',
+    hint,
+  }));
+
+  tickets.forEach((ticket) => drawCode(ticket));
+
+  expect(recallRedraw(tickets[0]).status).toBe('drawn');
 });
 
 test('old drawings are forgotten', () => {

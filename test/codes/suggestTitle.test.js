@@ -1,4 +1,4 @@
-import { suggestTitle } from '../../codes/suggestTitle';
+import { numberRepeats, suggestTitle } from '../../codes/suggestTitle';
 
 const A_29 = 'a'.repeat(29);
 
@@ -19,4 +19,20 @@ test.each([
   ],
 ])('the suggested title is %s', (_, payload, title) => {
   expect(suggestTitle({ format: 'qr', payload })).toBe(title);
+});
+
+test.each([
+  ['tile_museum-tickets (2).PDF', 'Tile museum tickets'],
+  ['Passeio de barco.pdf', 'Passeio de barco'],
+  ['美術館.png', '美術館'],
+  ['Screenshot 2027-01-08 at 09.15.22.png', 'its text'],
+  ['IMG_4471.PNG', 'its text'],
+  ['1000004471.jpg', 'its text'],
+  ['8C3448C4-4050-4591-9136-33B3B9BD5F9A.png', 'its text'],
+])('a code from %s is titled %j', (fileName, title) => {
+  expect(suggestTitle({ format: 'qr', payload: 'its text' }, { fileName })).toBe(title);
+});
+
+test('titles that repeat get numbers that no other title has', () => {
+  expect(numberRepeats(['Zoo', 'Zoo 1', 'Zoo', 'Gym'])).toEqual(['Zoo 2', 'Zoo 1', 'Zoo 3', 'Gym']);
 });

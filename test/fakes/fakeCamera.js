@@ -1,19 +1,21 @@
-import { useCallback, useImperativeHandle, useState } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
-import { FORMATS } from '../../codes/formats';
+import { pageOf } from './fakeFiles';
+import { neverAnswer } from './fakeStorage';
 
-// What this platform's camera reports for a code.
-export function cameraEvent({ format, payload }) {
-  const type = FORMATS[format].cameraType;
-  if (Platform.OS === 'ios') return { type: format === 'upca' ? 'ean13' : type, data: payload };
-  return { type, data: 'shortened for display', raw: payload };
-}
+const STILL_MS = 100;
+
+const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 // `status` is the permission as the system has it, and `answer` what the owner says when asked.
-export function createFakeCamera({ status = 'granted', answer, hasTorch = true } = {}) {
+// `inView` is the page that a still would show. `beforeStill` can slow or break the taking of it.
+export function createFakeCamera(files, { status = 'granted', answer, hasTorch = true } = {}) {
   const camera = {
     status,
     requests: 0,
+    stills: [],
+    inView: pageOf([]),
+    beforeStill: null,
     hasTorch: async () => hasTorch,
     CameraView,
     useCameraPermissions,
@@ -39,14 +41,31 @@ export function createFakeCamera({ status = 'granted', answer, hasTorch = true }
     return [permission, request, refresh];
   }
 
-  return camera;
-}
+  function CameraView({ ref, ...props }) {
+    const [isPreviewPaused, setPreviewPaused] = useState(false);
+    const isRunning = Platform.OS === 'ios' ? props.active !== false : !isPreviewPaused;
+    const isRunningRef = useRef(isRunning);
+    useEffect(() => {
+      isRunningRef.current = isRunning;
+    });
 
-function CameraView({ ref, ...props }) {
-  const [isPreviewPaused, setPreviewPaused] = useState(false);
-  useImperativeHandle(ref, () => ({ pausePreview: async () => setPreviewPaused(true) }));
-  const isRunning = Platform.OS === 'ios' ? props.active !== false : !isPreviewPaused;
-  return (
-    <View testID="camera" isRunning={isRunning} isPreviewPaused={isPreviewPaused} {...props} />
-  );
+    // A camera that is stopped before it has taken the still never answers.
+    async function takePictureAsync(options) {
+      camera.stills.push(options);
+      await pause(STILL_MS);
+      if (!isRunningRef.current) await neverAnswer();
+      await camera.beforeStill?.();
+      return { uri: files.cache({ pages: [camera.inView] }) };
+    }
+
+    useImperativeHandle(ref, () => ({
+      pausePreview: async () => setPreviewPaused(true),
+      takePictureAsync,
+    }));
+    return (
+      <View testID="camera" isRunning={isRunning} isPreviewPaused={isPreviewPaused} {...props} />
+    );
+  }
+
+  return camera;
 }

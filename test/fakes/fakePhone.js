@@ -3,7 +3,9 @@ import { Fragment } from 'react';
 import { AppState, BackHandler } from 'react-native';
 import { onBackButton } from '../../services/backButton';
 import { createFakeCamera } from './fakeCamera';
+import { createFakeFiles } from './fakeFiles';
 import { FakePager } from './FakePager';
+import { createFakeReader } from './fakeReader';
 import { createFakeSpareFile, createFakeStorage } from './fakeStorage';
 
 function fakeAppState() {
@@ -29,34 +31,15 @@ function fakeBackButton() {
   return () => void [...listeners].findLast((takesPress) => takesPress());
 }
 
-// `next` is what the picker will yield: the picture's scan events, an Error, or null to cancel.
-function createFakePictures() {
-  const pictures = {
-    next: null,
-    cachedCopies: [],
-    async pick() {
-      if (!(await pictures.next)) return null;
-      pictures.cachedCopies.push('file:///cache/picked.png');
-      return pictures.cachedCopies.at(-1);
-    },
-    async scan() {
-      if (pictures.next instanceof Error) throw pictures.next;
-      return pictures.next;
-    },
-    async discard(uri) {
-      pictures.cachedCopies = pictures.cachedCopies.filter((copy) => copy !== uri);
-    },
-  };
-  return pictures;
-}
-
 // The device parts, together with what they have done so far.
 export function createFakePhone({ documents, spareCopy, camera } = {}) {
   const set = async (fields) => Object.assign(phone, fields);
 
+  const files = createFakeFiles();
+
   const phone = {
     alert: null,
-    clipboard: null,
+    copied: null,
     isAwake: false,
     isBright: false,
     vibrations: 0,
@@ -64,16 +47,20 @@ export function createFakePhone({ documents, spareCopy, camera } = {}) {
     setAppState: fakeAppState(),
 
     brightness: { raise: () => set({ isBright: true }), restore: () => set({ isBright: false }) },
-    camera: createFakeCamera(camera),
+    camera: createFakeCamera(files, camera),
     confirm: (question) => new Promise((answer) => set({ alert: { ...question, answer } })),
-    copyText: (text, options) => set({ clipboard: { text, ...options } }).then(() => true),
+    clipboard: {
+      write: (text, options) => set({ copied: { text, ...options } }).then(() => true),
+      read: jest.fn(async () => phone.copied?.text ?? ''),
+    },
+    files,
     Host: Fragment,
     keepAwake: { hold: () => set({ isAwake: true }), release: () => set({ isAwake: false }) },
     newId: randomUUID,
     onBackButton,
     openSettings: jest.fn(),
     Pager: FakePager,
-    pictures: createFakePictures(),
+    reader: createFakeReader(),
     spareFile: createFakeSpareFile(spareCopy),
     storage: createFakeStorage(documents),
     vibrate: () => set({ vibrations: phone.vibrations + 1 }),

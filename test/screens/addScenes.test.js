@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { takeASecond } from '../fakes/fakeStorage';
-import { answerAlert, button, launch, swipeBack, tap, text, wait } from '../support/app';
+import { answerAlert, button, launch, swipeBack, tap, tapQuickly, wait } from '../support/app';
 import { scan } from '../support/camera';
 import { editListOrder } from '../support/lists';
 
@@ -56,8 +56,8 @@ test('adds once on a double tap', async () => {
   phone.storage.beforeWrite = takeASecond;
 
   await pick('Flight');
-  await tap('Add 1 scene');
-  await tap('Add 1 scene');
+  await tapQuickly('Add 1 scene');
+  await tap('Saving…');
   await wait(3000);
 
   expect(editListOrder()).toEqual(['Flight']);
@@ -73,13 +73,13 @@ test('asks before the picks are left behind', async () => {
   expect(button('Add 1 scene')).toBeOnTheScreen();
 });
 
-test('without saved codes offers to scan one, and then lists it', async () => {
-  await launch({ route: '/story/Trip/add-scenes', stories: { Trip: [] } });
-  expect(text('No saved codes yet')).toBeOnTheScreen();
+test('without saved codes offers to scan one, which joins the story', async () => {
+  await launch({ route: '/story/Trip/edit', stories: { Trip: [] } });
+  await tap('Add Scene');
 
   await tap('Scan');
   await scan({ format: 'qr', payload: 'Ferry' });
   await tap('Save');
-  await tap('Close');
-  expect(screen.getByRole('checkbox', { name: 'Ferry, QR' })).toBeOnTheScreen();
+
+  expect(editListOrder()).toEqual(['Ferry']);
 });

@@ -23,7 +23,7 @@ async function quickScan(payload, format = 'qr') {
 test('a read is copied at once', async () => {
   const phone = await quickScan('https://example.org');
 
-  expect(phone.clipboard).toEqual({ text: 'https://example.org', isSensitive: false });
+  expect(phone.copied).toEqual({ text: 'https://example.org', isSensitive: false });
   expect(text('Copied')).toBeOnTheScreen();
 });
 
@@ -54,22 +54,22 @@ test.each(['WIFI:S:Guest;P:hunter2;;', 'otpauth://totp/Me?secret=JBSW'])(
   async (payload) => {
     const phone = await quickScan(payload);
 
-    expect(phone.clipboard.isSensitive).toBe(true);
+    expect(phone.copied.isSensitive).toBe(true);
   },
 );
 
 test('a GS1 mark is left out of the copy', async () => {
   const phone = await quickScan('\u001d10AB\u001d217', 'datamatrix');
 
-  expect(phone.clipboard.text).toBe('10AB\u001d217');
+  expect(phone.copied.text).toBe('10AB\u001d217');
 });
 
 test.each([
   ['throws', refuse],
   ['answers false', async () => false],
-])('a clipboard that %s is never called "Copied"', async (_, copyText) => {
+])('a clipboard that %s is never called "Copied"', async (_, write) => {
   const phone = await launch();
-  phone.copyText = copyText;
+  phone.clipboard.write = write;
 
   await tap('Quick Scan');
   await scan({ format: 'qr', payload: 'hello' });
@@ -117,5 +117,5 @@ test('a result stays on return from the background, whatever the camera sees', a
 
   await scan({ format: 'qr', payload: 'second' });
 
-  expect(phone.clipboard.text).toBe('first');
+  expect(phone.copied.text).toBe('first');
 });

@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { refuse, takeASecond } from '../fakes/fakeStorage';
 import {
   answerAlert,
@@ -7,6 +5,7 @@ import {
   currentRoute,
   field,
   launch,
+  pickOption,
   pressBack,
   restart,
   swipeBack,
@@ -27,12 +26,7 @@ async function scanToSave(code, options) {
   return phone;
 }
 
-async function pickCategory(id) {
-  if (Platform.OS === 'ios') await tap(/^Category: /);
-  const picker = screen.getAllByLabelText('Category').at(-1);
-  await fireEvent(picker, 'valueChange', id);
-  if (Platform.OS === 'ios') await tap('Done');
-}
+const pickCategory = (id) => pickOption('Category', id);
 
 const savedCodes = (phone) => phone.storage.stored('codes');
 
@@ -85,16 +79,24 @@ describe('saving', () => {
     expect(currentRoute()).toBe('/');
   });
 
-  test('that fails says so, and keeps what was typed for another try', async () => {
+  test('that fails says so', async () => {
     const phone = await scanToSave(TICKET);
-    await type('Title', 'Concert');
     phone.storage.beforeWrite = refuse;
 
     await tap('Save');
+
     expect(text("Couldn't save — try again")).toBeOnTheScreen();
+  });
+
+  test('that fails keeps what was typed for another try', async () => {
+    const phone = await scanToSave(TICKET);
+    await type('Title', 'Concert');
+    phone.storage.beforeWrite = refuse;
+    await tap('Save');
 
     phone.storage.beforeWrite = null;
     await tap('Save');
+
     expect(savedCodes(phone)).toMatchObject([{ title: 'Concert' }]);
   });
 
@@ -105,35 +107,81 @@ describe('saving', () => {
 
     expect(text(/no room for more codes/)).toBeOnTheScreen();
   });
+});
 
-  test('a duplicate names the earlier code, and is allowed', async () => {
-    const phone = await scanToSave(TICKET, {
-      categories: { Cards: [{ title: 'Zoo', ...TICKET }] },
-    });
+describe('a duplicate', () => {
+  const savedAs = (format) => ({ categories: { Cards: [{ title: 'Zoo', ...TICKET, format }] } });
+
+  test('names the earlier code', async () => {
+    await scanToSave(TICKET, savedAs('qr'));
+
     expect(text("Already saved as 'Zoo'")).toBeOnTheScreen();
+  });
+
+  test('names the other format when that is what differs', async () => {
+    await scanToSave(TICKET, savedAs('aztec'));
+
+    expect(text("Already saved as 'Zoo', but as Aztec")).toBeOnTheScreen();
+  });
+
+  test('can be saved all the same', async () => {
+    const phone = await scanToSave(TICKET, savedAs('qr'));
 
     await tap('Save');
+
     expect(savedCodes(phone)).toHaveLength(2);
   });
+});
 
-  test("a code that can't be redrawn advises keeping the original, and stores it", async () => {
-    const binary = { format: 'aztec', payload: 'T1\ufffd' };
-    const phone = await scanToSave(binary);
+describe("a code that can't be redrawn", () => {
+  const WRONG_CHECK_DIGIT = { format: 'ean13', payload: '2001234567890' };
+
+  test('comes with advice to keep the original', async () => {
+    await scanToSave(WRONG_CHECK_DIGIT);
+
     expect(text(/Keep the original/)).toBeOnTheScreen();
-
-    await tap('Save');
-    expect(savedCodes(phone)).toMatchObject([binary]);
   });
 
-  test('is refused for over 2,000 characters, which are still copied whole', async () => {
-    const payload = 'a'.repeat(2001);
+  test('is stored all the same', async () => {
+    const phone = await scanToSave(WRONG_CHECK_DIGIT);
+
+    await tap('Save');
+
+    expect(savedCodes(phone)).toMatchObject([WRONG_CHECK_DIGIT]);
+  });
+});
+
+describe('a text of over 2,000 characters', () => {
+  const payload = 'a'.repeat(2001);
+
+  test('is refused with that reason', async () => {
+    await scanToSave({ format: 'qr', payload });
+
+    expect(text(/over 2,000 characters/)).toBeOnTheScreen();
+  });
+
+  test('is still copied whole', async () => {
     const phone = await scanToSave({ format: 'qr', payload });
 
     await tap('Copy');
 
-    expect(text(/over 2,000 characters/)).toBeOnTheScreen();
-    expect(phone.clipboard.text).toBe(payload);
+    expect(phone.copied.text).toBe(payload);
   });
+});
+
+test('Save and Scan Next files a stack of cards in one category', async () => {
+  const phone = await scanToSave(TICKET, { categories: { Travel: ['Flight'], Cards: [] } });
+  await pickCategory('Cards');
+
+  await tap('Save and Scan Next');
+  await scan({ format: 'qr', payload: 'second' });
+  await tap('Save');
+
+  expect(savedCodes(phone).map(({ categoryId }) => categoryId)).toEqual([
+    'Travel',
+    'Cards',
+    'Cards',
+  ]);
 });
 
 describe('the title', () => {

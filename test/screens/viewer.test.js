@@ -147,7 +147,7 @@ describe('the Code Viewer', () => {
     await tap('Details');
     await tap('Copy');
 
-    expect(phone.clipboard.text).toBe('text of Gym');
+    expect(phone.copied.text).toBe('text of Gym');
   });
 
   test("stays open when Android's back button closes the details", async () => {

@@ -1,16 +1,13 @@
 import * as Clipboard from 'expo-clipboard';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Alert, BackHandler, Platform } from 'react-native';
 import { confirm } from '../../services/alerts';
 import { onBackButton } from '../../services/backButton';
 import { camera } from '../../services/camera';
-import { copyText } from '../../services/clipboard';
-import { pictures } from '../../services/pictures';
+import { clipboard } from '../../services/clipboard';
 
 const mockHardware = {};
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-device', () => ({
   __esModule: true,
   DeviceType: { PHONE: 'phone', TABLET: 'tablet' },
@@ -30,7 +27,7 @@ test.each([
 });
 
 test('a secret is copied as sensitive and for this device only', () => {
-  copyText('secret', { isSensitive: true });
+  clipboard.write('secret', { isSensitive: true });
 
   expect(Clipboard.setStringAsync).toHaveBeenCalledWith('secret', {
     android: { isSensitive: true },
@@ -56,13 +53,4 @@ test('a back press that the app takes does not also leave the screen', () => {
 
   expect(press()).toBe(true);
   expect(handle).toHaveBeenCalledTimes(1);
-});
-
-test.each([
-  [{ canceled: true, assets: null }, null],
-  [{ canceled: false, assets: [{ uri: 'file:///copy.png' }] }, 'file:///copy.png'],
-])('the picker result %j becomes %s', async (result, uri) => {
-  launchImageLibraryAsync.mockResolvedValue(result);
-
-  expect(await pictures.pick()).toBe(uri);
 });

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { buildScrapbook } from '../../dev/samples/buildScrapbook';
 import { deleteCategoryAndCodes, deleteCategoryMovingCodes } from '../../store/changes/categories';
-import { addCode, deleteCode, moveCode, renameCode } from '../../store/changes/codes';
+import { addCodes, deleteCodes, moveCodes, renameCode } from '../../store/changes/codes';
 import { deleteScene } from '../../store/changes/scenes';
 import { deleteStory } from '../../store/changes/stories';
 import { neverAnswer, refuse } from '../fakes/fakeStorage';
@@ -16,10 +16,18 @@ const FRESH = { name: 'Fresh' };
 
 // Each of these changes several documents.
 const CHANGES = [
-  ['saving into a new category', addCode, { ...BOOK.codes[0], id: 'Bus', category: FRESH }],
-  ['moving a code to a new category', moveCode, { id: 'Flight', category: FRESH }],
+  [
+    'saving into a new category and story',
+    addCodes,
+    {
+      codes: [{ ...BOOK.codes[0], id: 'Bus' }],
+      story: { id: 'New', name: 'New' },
+      category: FRESH,
+    },
+  ],
+  ['moving a code to a new category', moveCodes, { ids: ['Flight'], category: FRESH }],
   ['deleting the current scene', deleteScene, { id: 'Trip-2' }],
-  ['deleting a code', deleteCode, { id: 'Flight' }],
+  ['deleting a code', deleteCodes, { ids: ['Flight'] }],
   ['deleting a story', deleteStory, { id: 'Trip' }],
   ['deleting a category with its codes', deleteCategoryAndCodes, { id: 'Travel' }],
   [

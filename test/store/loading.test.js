@@ -1,6 +1,6 @@
 import { buildScrapbook } from '../../dev/samples/buildScrapbook';
 import { addCategory, renameCategory } from '../../store/changes/categories';
-import { addCode, renameCode } from '../../store/changes/codes';
+import { addCodes, renameCode } from '../../store/changes/codes';
 import { codesIn, findCode } from '../../store/selectors';
 import { refuse } from '../fakes/fakeStorage';
 import version1 from '../fixtures/scrapbook-v1.json';
@@ -11,7 +11,7 @@ const BOOK = buildScrapbook({
   stories: { Trip: [['Flight', 'Gate 4'], 'Gym'] },
 });
 const [GYM, SHOP, FLIGHT] = BOOK.codes;
-const NEW_CODE = { ...GYM, id: 'new', category: { name: 'Cards' } };
+const NEW_CODE = { codes: [{ ...GYM, id: 'new' }], category: { name: 'Cards' } };
 
 const titles = (codes) => codes.map((code) => code.title).sort();
 const setAsideTexts = ({ disk }) =>
@@ -93,7 +93,7 @@ describe('an invalid record', () => {
   test('is kept aside when its document is next written', async () => {
     const { commit, storage } = await openStore(damaged);
 
-    await commit(addCode, NEW_CODE);
+    await commit(addCodes, NEW_CODE);
 
     expect(setAsideTexts(storage)).toEqual([JSON.stringify(broken)]);
   });
@@ -102,8 +102,8 @@ describe('an invalid record', () => {
     const beforeWrite = (key) => key.includes('unreadable') && refuse();
     const { commit, storage } = await openStore(damaged, { beforeWrite });
 
-    await expect(commit(addCode, NEW_CODE)).rejects.toThrow();
-    await expect(commit(addCode, NEW_CODE)).rejects.toThrow();
+    await expect(commit(addCodes, NEW_CODE)).rejects.toThrow();
+    await expect(commit(addCodes, NEW_CODE)).rejects.toThrow();
 
     expect(storage.stored('codes')).toEqual(damaged.codes);
   });
@@ -111,10 +111,10 @@ describe('an invalid record', () => {
   test('is kept once, however many launches meet it', async () => {
     const beforeWrite = (key) => key === 'appState' && refuse();
     const first = await openStore(damaged, { beforeWrite });
-    await expect(first.commit(addCode, NEW_CODE)).rejects.toThrow();
+    await expect(first.commit(addCodes, NEW_CODE)).rejects.toThrow();
 
     const second = await openStore(first.storage.disk);
-    await second.commit(addCode, NEW_CODE);
+    await second.commit(addCodes, NEW_CODE);
 
     expect(setAsideTexts(second.storage)).toHaveLength(1);
   });
@@ -122,7 +122,7 @@ describe('an invalid record', () => {
   test('does not replace one that was kept earlier', async () => {
     const { commit, storage } = await openStore({ ...damaged, 'codes.unreadable.1': 'earlier' });
 
-    await commit(addCode, NEW_CODE);
+    await commit(addCodes, NEW_CODE);
 
     expect(setAsideTexts(storage)).toEqual(['earlier', JSON.stringify(broken)]);
   });
@@ -133,7 +133,7 @@ test.each(['[{"id":"cut off', '{"not":"a list"}'])(
   async (text) => {
     const { commit, storage } = await openStore({ ...BOOK, codes: text, scenes: [] });
 
-    await commit(addCode, NEW_CODE);
+    await commit(addCodes, NEW_CODE);
 
     expect(setAsideTexts(storage)).toEqual([text]);
   },
@@ -174,7 +174,7 @@ describe('a scene', () => {
   test('that is not shown has its note kept aside', async () => {
     const { commit, storage } = await openStore({ ...BOOK, codes: [GYM] });
 
-    await commit(addCode, NEW_CODE);
+    await commit(addCodes, NEW_CODE);
 
     expect(setAsideTexts(storage)).toEqual([expect.stringContaining('Gate 4')]);
   });

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { buildScrapbook } from '../../dev/samples/buildScrapbook';
 import { addCategory, deleteCategoryMovingCodes } from '../../store/changes/categories';
-import { addCode, deleteCode } from '../../store/changes/codes';
+import { addCodes, deleteCodes } from '../../store/changes/codes';
 import { reorder } from '../../store/changes/reorder';
 import { DocumentFullError } from '../../store/errors';
 import { codesIn } from '../../store/selectors';
@@ -32,7 +32,10 @@ test('changes asked for together on slow storage are all kept', async () => {
 
 describe('a record that could not be loaded again', () => {
   const BOOK = buildScrapbook({ categories: { Cards: ['Gym'] } });
-  const SECRET = { ...BOOK.codes[0], id: 'new', payload: 'hunter2', category: { id: 'Cards' } };
+  const secretWith = (fields) => ({
+    codes: [{ ...BOOK.codes[0], id: 'new', payload: 'hunter2', ...fields }],
+    category: { id: 'Cards' },
+  });
 
   test.each([
     ['a blank title', { title: '  ' }],
@@ -41,7 +44,7 @@ describe('a record that could not be loaded again', () => {
   ])('is not written: %s', async (_, fields) => {
     const { commit, storage } = await openStore(BOOK);
 
-    await expect(commit(addCode, { ...SECRET, ...fields })).rejects.toThrow(/^Invalid/);
+    await expect(commit(addCodes, secretWith(fields))).rejects.toThrow(/^Invalid/);
 
     expect(storage.stored('codes')).toEqual(BOOK.codes);
   });
@@ -49,7 +52,7 @@ describe('a record that could not be loaded again', () => {
   test('is logged without its payload', async () => {
     const { commit } = await openStore(BOOK);
 
-    await Promise.allSettled([commit(addCode, { ...SECRET, format: 'hologram' })]);
+    await Promise.allSettled([commit(addCodes, secretWith({ format: 'hologram' }))]);
 
     expect(console.warn.mock.calls).toEqual([['Saving failed: Invalid format in codes']]);
   });
@@ -63,19 +66,15 @@ describe('near what Android can read back', () => {
       categories: { Big: Array.from({ length }, (_, index) => ({ title: `${index}`, payload })) },
     });
   const another = (id) => ({
-    id,
-    title: id,
-    payload,
-    format: 'qr',
-    source: 'scanned',
+    codes: [{ id, title: id, payload, format: 'qr', source: 'scanned' }],
     category: { id: 'Big' },
   });
 
   test('saving is refused before the codes become unreadable', async () => {
     const { commit, shown, storage } = await openStore(bookOf(306));
 
-    await commit(addCode, another('fits'));
-    await expect(commit(addCode, another('too many'))).rejects.toThrow(DocumentFullError);
+    await commit(addCodes, another('fits'));
+    await expect(commit(addCodes, another('too many'))).rejects.toThrow(DocumentFullError);
 
     expect(shown().codes).toHaveLength(307);
     expect((await shownAfterRestart(storage)).codes).toHaveLength(307);
@@ -84,7 +83,7 @@ describe('near what Android can read back', () => {
   test('a deletion is not refused, even over the limit', async () => {
     const { commit, shown } = await openStore(bookOf(320));
 
-    await commit(deleteCode, { id: '0' });
+    await commit(deleteCodes, { ids: ['0'] });
 
     expect(shown().codes).toHaveLength(319);
   });

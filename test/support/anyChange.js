@@ -39,7 +39,7 @@ export function planChange({ change, newId, name, first, second, flag }, scrapbo
   const pick = (key, number) =>
     scrapbook[key][number % scrapbook[key].length] ?? STARTING_SCRAPBOOK[key][0];
   const [category, story, code, scene] = COLLECTIONS.map((key) => pick(key, first));
-  const otherCode = pick('codes', second);
+  const ids = [...new Set([code.id, pick('codes', second).id])];
   const target = flag ? { name } : pick('categories', second);
   const collection = COLLECTIONS[second % COLLECTIONS.length];
   const edit = ({ id }, fields) => ({ details: { id, ...fields }, alters: { [id]: fields } });
@@ -56,13 +56,26 @@ export function planChange({ change, newId, name, first, second, flag }, scrapbo
       details: { id: category.id, category: target },
       removes: [category.id],
     },
-    addCode: { details: { ...code, id: newId, category: target }, adds: [newId] },
-    moveCode: { details: { id: code.id, category: target } },
+    addCodes: {
+      details: { codes: [{ ...code, id: newId }], category: target, story: flag ? story : null },
+      adds: [newId],
+    },
+    recordChecks: {
+      ...edit(code, { check: 'matches' }),
+      details: { codes: [{ ...code, check: 'matches' }] },
+    },
+    replaceCode: edit(code, {
+      format: 'aztec',
+      payload: name,
+      source: 'generated',
+      check: undefined,
+    }),
+    moveCodes: { details: { ids, category: target } },
     renameCode: edit(code, { title: name }),
     pinCode: edit(code, { pinned: flag }),
-    deleteCode: { details: code, removes: [code.id] },
+    deleteCodes: { details: { ids }, removes: ids },
     reorder: { details: { collection, id: pick(collection, first).id, index: second % 5 } },
-    addScenes: { details: { storyId: story.id, codeIds: [code.id, otherCode.id] } },
+    addScenes: { details: { storyId: story.id, codeIds: ids } },
     writeNote: edit(scene, { note: name }),
     deleteScene: { details: scene, removes: [scene.id] },
     restoreScene: { details: { scene: { ...scene, id: newId } } },

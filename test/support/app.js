@@ -2,7 +2,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
-import { AccessibilityInfo, Dimensions } from 'react-native';
+import { AccessibilityInfo, Dimensions, Platform } from 'react-native';
 import { DeviceContext } from '../../contexts/DeviceContext';
 import { buildScrapbook } from '../../dev/samples/buildScrapbook';
 import { createFakePhone } from '../fakes/fakePhone';
@@ -30,6 +30,8 @@ export async function wait(ms = 0) {
   await act(() => jest.advanceTimersByTimeAsync(Math.min(ms, STEP_MS)));
   if (ms > STEP_MS) await wait(ms - STEP_MS);
 }
+
+export const currentPhone = () => phone;
 
 export const currentRoute = () => app.getPathname();
 
@@ -87,6 +89,12 @@ export async function tap(name, role = 'button') {
 export const longPress = (name) => fire(screen.getByRole('button', { name }), 'longPress');
 
 export const type = (label, typed) => fire(field(label), 'changeText', typed);
+
+export async function pickOption(label, id) {
+  if (Platform.OS === 'ios') await tap(new RegExp(`^${label}: `));
+  await fire(screen.getAllByLabelText(label).at(-1), 'valueChange', id);
+  if (Platform.OS === 'ios') await tap('Done');
+}
 
 // Android's back button goes to the newest listener that takes it. The navigator's is the oldest.
 export async function pressBack() {

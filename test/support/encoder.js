@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 
 // Returns a function that lists the texts encoded since.
 export function watchEncoder() {
-  const toSVG = jest.spyOn(bwipjs, 'toSVG').mockClear();
-  return () => toSVG.mock.calls.map(([{ text }]) => text);
+  const raw = jest.spyOn(bwipjs, 'raw').mockClear();
+  return () => raw.mock.calls.map(([{ text }]) => text);
 }
 
 // Codes titled "Code 1" and up, with payloads that no earlier test has left in the drawing cache.

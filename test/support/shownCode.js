@@ -1,10 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
+import { toByteString } from '../../codes/content';
 import { readSvg } from './readBack';
 
 function shownImage() {
   const pager = screen.queryByTestId('pager');
-  const place = pager ? within(pager.children[pager.props.position]) : screen;
-  return place.getByRole('img');
+  const page = pager ? within(pager.children[pager.props.position]) : screen;
+  return page.getByRole('img');
 }
 
 export function shownSize() {
@@ -12,16 +13,15 @@ export function shownSize() {
   return { width: props.width, height: props.height };
 }
 
-// Decodes the paths that are on screen: on the pager's own page, if there is a pager.
-export async function readShownCode() {
-  const paths = shownImage()
-    .queryAll((node) => node.props.d)
-    .map(({ props: { d, stroke, strokeWidth } }) =>
-      stroke
-        ? `<path d="${d}" stroke="black" stroke-width="${strokeWidth}"/>`
-        : `<path d="${d}" fill-rule="evenodd"/>`,
-    );
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 380 380">
-    <rect width="380" height="380" fill="white"/>${paths.join('')}</svg>`;
-  return (await readSvg({ svg, width: 380 })).text;
+// Decodes the path that is on screen: on the pager's own page, if there is a pager.
+function readShown() {
+  const [{ props }] = shownImage().queryAll((node) => node.props.d);
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 380 190">
+    <rect width="380" height="190" fill="white"/>
+    <path d="${props.d}" stroke="black" stroke-width="${props.strokeWidth}"/></svg>`;
+  return readSvg({ svg, width: 380 });
 }
+
+export const readShownCode = async () => (await readShown()).text;
+
+export const readShownBytes = async () => toByteString((await readShown()).bytes);

@@ -1,18 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { formatLabel } from '../../codes/formats';
 import { RADIUS, SPACE } from '../../constants/sizes';
 import { useColors } from '../../contexts/PaletteContext';
-import { AppText } from '../basics/AppText';
-import { Icon } from '../basics/Icon';
-import { formatIcon } from './formatIcon';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 
-export function FormatBadge({ code }) {
+export function Badge({ icon, label, color = 'accent' }) {
   const colors = useColors();
   return (
-    <View style={[styles.badge, { backgroundColor: colors.accentTint }]}>
-      <Icon name={formatIcon(code)} size={14} color="accent" />
-      <AppText type="heading" color="accent">
-        {formatLabel(code)}
+    <View style={[styles.badge, { backgroundColor: colors[`${color}Tint`] }]}>
+      <Icon name={icon} size={14} color={color} />
+      <AppText type="heading" color={color}>
+        {label}
       </AppText>
     </View>
   );

@@ -1,0 +1,28 @@
+const SCHEME = /^\s*WIFI:/i;
+// A field ends at a semicolon, unless a backslash escapes it.
+const FIELD = /(?:\\[^]|[^;\\])+/g;
+const QUOTED = /^"((?:\\[^]|[^\\])*)"$/;
+
+export const NO_SECURITY = 'nopass';
+
+function readField(field) {
+  const [key, ...rest] = field.split(':');
+  const value = rest.join(':').replace(QUOTED, '$1');
+  return [key.trim().toUpperCase(), value.replace(/\\([\\;,:"])/g, '$1')];
+}
+
+// `{ name, password, security, isHidden, hasOtherFields }`, or null for any other text.
+export function readWifi(text) {
+  if (!SCHEME.test(text)) return null;
+  const fields = text.replace(SCHEME, '').match(FIELD) ?? [];
+  const { S = '', P = '', T, H = '', ...others } = Object.fromEntries(fields.map(readField));
+
+  const isOpen = T ? T.toLowerCase() === NO_SECURITY : P === '';
+  return {
+    name: S,
+    password: isOpen ? '' : P,
+    security: isOpen ? NO_SECURITY : (T || 'WPA').toUpperCase(),
+    isHidden: H.toLowerCase() === 'true',
+    hasOtherFields: Object.keys(others).length > 0,
+  };
+}

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useScrapbook } from '../../contexts/ScrapbookContext';
+import { TEXT } from '../../locales/en';
+import { allCategories, allStories } from '../../store/selectors';
+import { NAME_FIELD } from '../forms/fields';
+import { FormField } from '../forms/FormField';
+import { PickerField } from '../forms/PickerField';
+import { NEW, NO_STORY } from './useFiling';
+
+const CATEGORY_NAME = { ...NAME_FIELD, name: 'categoryName', label: TEXT.save.newCategory };
+const STORY_NAME = { ...NAME_FIELD, name: 'storyName', label: TEXT.save.newStory };
+
+export function CategoryFields({ control, overlay }) {
+  const categories = useScrapbook(allCategories);
+  const isNew = useWatch({ control, name: 'categoryId' }) === NEW;
+  // Saving the first category must not make a picker appear as the form slides away.
+  const [hasChoice] = useState(categories.length > 0);
+
+  return (
+    <>
+      {hasChoice && (
+        <PickerField
+          control={control}
+          name="categoryId"
+          label={TEXT.save.category}
+          options={[...categories, { id: NEW, name: TEXT.save.newCategoryChoice }]}
+          overlay={overlay}
+        />
+      )}
+      {isNew && (
+        <FormField
+          control={control}
+          field={CATEGORY_NAME}
+          placeholder={TEXT.categories.placeholder}
+          autoFocus={hasChoice && !overlay.isOpen}
+          selectTextOnFocus
+        />
+      )}
+    </>
+  );
+}
+
+export function StoryFields({ control, overlay }) {
+  const stories = useScrapbook(allStories);
+  const isNew = useWatch({ control, name: 'storyId' }) === NEW;
+  const options = [
+    { id: NO_STORY, name: TEXT.save.noStory },
+    { id: NEW, name: TEXT.save.newStoryChoice },
+    ...stories,
+  ];
+
+  return (
+    <>
+      <PickerField
+        control={control}
+        name="storyId"
+        label={TEXT.save.story}
+        options={options}
+        overlay={overlay}
+      />
+      {isNew && (
+        <FormField
+          control={control}
+          field={STORY_NAME}
+          placeholder={TEXT.stories.placeholder}
+          autoFocus={!overlay.isOpen}
+        />
+      )}
+    </>
+  );
+}
