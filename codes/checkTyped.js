@@ -1,4 +1,4 @@
-import { utf8Bytes } from '../text/characters';
+import { hasVisibleCharacter, utf8Bytes } from '../text/characters';
 import { isBinary, MAX_PAYLOAD_LENGTH, payloadLength } from './payload';
 
 export const TYPED_LIMITS = { qr: MAX_PAYLOAD_LENGTH, code128: 80 };
@@ -11,8 +11,10 @@ const NOT_PRINTABLE_ASCII = /[^ -~]/u;
 export function checkTyped(code) {
   const { format, payload } = code;
 
-  const foreign = format === 'code128' && payload.match(NOT_PRINTABLE_ASCII);
-  if (foreign) return { cause: 'foreignCharacter', character: foreign[0] };
+  const character = format === 'code128' && payload.match(NOT_PRINTABLE_ASCII)?.[0];
+  if (character)
+    return { cause: 'foreignCharacter', character, isVisible: hasVisibleCharacter(character) };
+  if (payload !== '' && !hasVisibleCharacter(payload)) return { cause: 'blank' };
 
   const length = payloadLength(payload);
   const limit = TYPED_LIMITS[format];

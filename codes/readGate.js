@@ -1,15 +1,10 @@
+import { hasRightCheckDigit } from './checkDigit';
 import { isSameCode } from './content';
 
 const DEBOUNCE_MS = 1500;
 const CODES_IN_VIEW = 6;
 
-function isValidItf14(digits) {
-  const sum = Array.from(digits).reduce(
-    (total, digit, index) => total + Number(digit) * (index % 2 === 0 ? 3 : 1),
-    0,
-  );
-  return digits.length === 14 && sum % 10 === 0;
-}
+const isValidItf14 = (digits) => digits.length === 14 && hasRightCheckDigit(digits);
 
 // Without a check digit, a partial view of the bars reads as another, shorter code.
 function needsSecondRead({ format, payload }) {

@@ -10,7 +10,22 @@ const date = (moment) =>
     year: 'numeric',
   });
 
-const INVISIBLE_CHARACTERS = { '\n': 'a line break', '\r': 'a line break', '\t': 'a tab' };
+const INVISIBLE_CHARACTERS = {
+  '\n': 'a line break',
+  '\r': 'a line break',
+  '\t': 'a tab',
+  '\u00a0': 'a non-breaking space',
+  '\u202f': 'a narrow space',
+  '\u00ad': 'a soft hyphen',
+  '\u200b': 'a zero-width space',
+  '\u200e': 'an invisible direction mark',
+  '\u200f': 'an invisible direction mark',
+};
+
+function nameInvisible(character) {
+  const codePoint = character.codePointAt(0).toString(16).toUpperCase().padStart(4, '0');
+  return INVISIBLE_CHARACTERS[character] ?? `an invisible character (U+${codePoint})`;
+}
 
 export const TEXT = {
   appName: 'Stubbook',
@@ -30,6 +45,8 @@ export const TEXT = {
     dismiss: 'Dismiss',
     done: 'Done',
     edit: 'Edit',
+    more: 'More',
+    moreFor: (name) => `More for ${name}`,
     rename: 'Rename',
     retry: 'Retry',
     save: 'Save',
@@ -93,10 +110,13 @@ export const TEXT = {
 
   lists: {
     reorder: (name) => `Reorder ${name}`,
+    selected: (value) => (value > 0 ? `${number(value)} selected` : 'Tap codes to select them'),
+    selectAll: 'Select All',
+    selectNone: 'Select None',
     scrollForMore: 'Scroll for more',
     moveUp: 'Move up',
     moveDown: 'Move down',
-    moved: (name, place, total) => `${name} is now ${place} of ${total}`,
+    moved: (name, position, total) => `${name} is now ${position} of ${total}`,
   },
 
   home: {
@@ -112,16 +132,17 @@ export const TEXT = {
     empty: 'No codes yet — scan one to start.',
     emptyHint: 'Tickets and cards stay on this phone, ready without a signal.',
     pinned: 'Pinned',
+    showAll: 'Show All',
+    showFewer: 'Show Fewer',
   },
 
   search: {
     label: 'Search codes',
     clear: 'Clear search',
     prompt: 'Find a code',
-    promptHint: 'Search by title, category or the text inside the code.',
+    promptHint: 'Search by title, note, category, story or the text inside the code.',
     none: 'No codes match',
     noneHint: 'Check the spelling, or try fewer words.',
-    place: (category, format) => `${category} · ${format}`,
   },
 
   scan: {
@@ -225,11 +246,47 @@ export const TEXT = {
     password: 'Password',
     security: 'Security',
     securities: { WPA: 'WPA', SAE: 'WPA3', WEP: 'WEP', nopass: 'None' },
+    passwordNeeded: 'Needed, unless Security is None',
+    hidden: 'Hidden network',
     copyPassword: 'Copy Password',
+  },
+
+  looks: {
+    color: 'Colour',
+    icon: 'Icon',
+    hint: 'Tap a category to change its colour and icon.',
+    colored: (color) => `${color} in lists and on Home`,
+    tints: {
+      blue: 'Blue',
+      orange: 'Orange',
+      green: 'Green',
+      pink: 'Pink',
+      purple: 'Purple',
+      yellow: 'Yellow',
+      teal: 'Teal',
+      red: 'Red',
+    },
+    icons: {
+      folder: 'Folder',
+      airplane: 'Plane',
+      train: 'Train',
+      ticket: 'Ticket',
+      card: 'Card',
+      cart: 'Trolley',
+      wifi: 'Wi-Fi',
+      home: 'House',
+      restaurant: 'Cutlery',
+      barbell: 'Weights',
+      'musical-notes': 'Music',
+      briefcase: 'Briefcase',
+    },
   },
 
   replace: {
     title: 'Replace Code',
+    picture: 'Picture',
+    file: 'File',
+    type: 'Type',
     confirm: 'Replace',
     warning: (title) => `The old code of “${title}” goes for good.`,
     whatStays: 'Its title, note, pin and scenes stay.',
@@ -244,7 +301,15 @@ export const TEXT = {
     waiting: 'Live preview',
     tooThin: 'These bars will be too thin for many readers. A QR code would scan better.',
     useQr: 'Use QR instead',
+    kind: 'What the code holds',
+    useFormat: (format) => `Use ${format}`,
+    productFits: (format) => `This is a valid ${format}, which is what tills expect.`,
+    productInUse: (format) => `Drawn as ${format}, which is what tills expect.`,
+    wrongCheckDigit: "If this is an EAN-13, check the digits: the last one doesn't fit the others.",
+    smartPunctuation: 'The keyboard may have curled a quote or joined two dashes.',
+    straighten: 'Straighten',
     errors: {
+      blank: () => 'Type something other than blank space.',
       foreignCharacter: () => 'Code 128 supports plain letters, digits and symbols.',
       tooManyCharacters: ({ count: length, limit }, format) =>
         `${format} holds up to ${number(limit)} characters. This text has ${number(length)}.`,
@@ -253,8 +318,8 @@ export const TEXT = {
         'Accents, emoji and non-Latin letters take several each.',
       brokenCharacter: () => "This text has a damaged or control character that can't be drawn.",
     },
-    culprit: (character) =>
-      `Remove ${INVISIBLE_CHARACTERS[character] ?? `“${character}”`}, or choose QR.`,
+    culprit: ({ character, isVisible }) =>
+      `Remove ${isVisible ? `“${character}”` : nameInvisible(character)}, or choose QR.`,
   },
 
   save: {
@@ -290,24 +355,29 @@ export const TEXT = {
     details: 'Details',
     origins: { scanned: 'Scanned', generated: 'Generated' },
     origin: (origin, moment) => (moment ? `${origin} on ${date(moment)}` : origin),
-    pin: 'Pin to Home',
-    unpin: 'Unpin from Home',
+    pin: 'Pin',
+    unpin: 'Unpin',
     pinned: 'Pinned to Home',
     unpinned: 'Unpinned',
     smaller: 'Show smaller',
     larger: 'Show full size',
     previous: 'Previous code',
     next: 'Next code',
-    announce: (place, total, title) => `Code ${place} of ${total}: ${title}`,
-    options: (title) => `Options for ${title}`,
+    announce: (position, total, title) => `Code ${position} of ${total}: ${title}`,
+    addNote: 'Add Note',
+    editNote: 'Edit Note',
+    notePlaceholder: 'A PIN, or the number printed on the card',
+    addToStory: 'Add to Story',
+    added: (name) => `Added to “${name}”`,
     renameTitle: 'Rename Code',
     move: 'Move to…',
     moveTitle: 'Move to',
     moved: (name) => `Moved to “${name}”`,
-    deleteMessage: (sceneCount) =>
+    deleteMany: (codeCount) => `Delete ${codes(codeCount)}?`,
+    deleteMessage: (codeCount, sceneCount) =>
       sceneCount > 0
         ? `This also removes ${scenes(sceneCount)} from your stories. It can't be undone.`
-        : "It isn't in any story. This can't be undone.",
+        : `${codeCount === 1 ? "It isn't" : "They aren't"} in any story. This can't be undone.`,
   },
 
   categories: {
@@ -346,6 +416,11 @@ export const TEXT = {
     empty: 'Add scenes to this story.',
     emptyHint: "A scene is a saved code with a note, in the order you'll need it.",
     play: 'Play',
+    startOver: 'Start Over',
+    bookmark: (position, title) => `at ${position}, ${title}`,
+    duplicate: 'Duplicate Story',
+    duplicateHint: 'The same scenes and notes, for another trip',
+    copySuffix: (value) => (value === 1 ? ' copy' : ` copy ${value}`),
     deleteMessage: 'Its scenes and notes go with it. Your codes stay in their categories.',
   },
 
@@ -353,13 +428,22 @@ export const TEXT = {
     heading: 'Scenes',
     add: 'Add Scene',
     addPicked: (value) => (value > 0 ? `Add ${scenes(value)}` : 'Pick codes in order'),
-    picked: (title, place) => `${title}, pick ${place}`,
-    inStory: (format) => `${format} · already in this story`,
+    picked: (title, position) => `${title}, pick ${position}`,
+    inStory: 'In this story',
+    addAll: 'Add All',
+    addAllOf: (category) => `Add All in ${category}`,
+    newCode: 'New',
+    newCodeTitle: 'Scan or import a new code',
+    changeCode: 'Change Code',
+    changeCodeHint: 'The scene keeps its note and position',
+    toTop: 'Move to Top',
+    toEnd: 'Move to End',
     noCodes: 'No saved codes yet',
-    noCodesHint: 'Each scene shows a saved code. Scan one, then add it here.',
+    noCodesHint: 'Each scene shows a saved code. Scan one, and it joins the story.',
     addNote: 'Add a note',
     notePlaceholder: 'Gate, seat, time, what to say…',
-    label: (place, title, note) => [`Scene ${place}: ${title}`, note].filter(Boolean).join('. '),
+    label: (position, title, note) =>
+      [`Scene ${position}: ${title}`, note].filter(Boolean).join('. '),
     deleted: (title) => `Deleted ${title}`,
     canUndo: (title) => `Deleted ${title}. Undo is available.`,
     restored: (title) => `Restored ${title}`,
@@ -367,8 +451,7 @@ export const TEXT = {
     next: 'Next scene',
     upNext: (title) => `Next: ${title}`,
     last: 'Last scene',
-    progress: (place, total) => `Scene ${place} of ${total}. Show all scenes`,
-    announce: (place, total, title) => `Scene ${place} of ${total}: ${title}`,
-    resume: (place) => `Continue at scene ${place}`,
+    progress: (position, total) => `Scene ${position} of ${total}. Show all scenes`,
+    announce: (position, total, title) => `Scene ${position} of ${total}: ${title}`,
   },
 };

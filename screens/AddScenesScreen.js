@@ -1,6 +1,6 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
-import { formatLabel } from '../codes/formats';
+import { kindAndFormat } from '../codes/meaning/meaningOf';
 import { Button } from '../components/basics/Button';
 import { EmptyState } from '../components/basics/EmptyState';
 import { NumberBadge } from '../components/basics/NumberBadge';
@@ -8,67 +8,81 @@ import { CodeRow } from '../components/codes/CodeRow';
 import { GoHome } from '../components/frame/GoHome';
 import { Header } from '../components/frame/Header';
 import { Screen } from '../components/frame/Screen';
-import { GroupedList } from '../components/lists/GroupedList';
+import { AddMenu } from '../components/importing/AddMenu';
+import { toggled } from '../components/lists/toggled';
 import { ScanButton } from '../components/scan/ScanButton';
+import { CodeBrowser } from '../components/stories/CodeBrowser';
 import { useScrapbook } from '../contexts/ScrapbookContext';
 import { useChange } from '../hooks/useChange';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useOverlay } from '../hooks/useOverlay';
 import { useSaving } from '../hooks/useSaving';
 import { TEXT } from '../locales/en';
 import { addScenes } from '../store/changes/scenes';
-import { codesIn, findStory, scenesIn, wholeScrapbook } from '../store/selectors';
+import { findStory, scenesIn, wholeScrapbook } from '../store/selectors';
 
 export function AddScenesScreen() {
   const { id: storyId } = useLocalSearchParams();
   const router = useRouter();
   const save = useChange();
   const scrapbook = useScrapbook(wholeScrapbook);
+  const overlay = useOverlay();
   const [codeIds, setCodeIds] = useState([]);
   const saving = useSaving();
   useLeaveGuard(codeIds.length > 0, saving);
 
-  async function addPicked() {
-    if (await saving.run(() => save(addScenes, { storyId, codeIds }))) router.back();
-  }
+  const story = findStory(scrapbook, storyId);
+  if (!story) return <GoHome />;
 
-  if (!findStory(scrapbook, storyId)) return <GoHome />;
+  // New codes join the story after the ones picked so far.
+  const destination = { storyId, picked: codeIds.join() };
+  const header = (
+    <Header title={TEXT.scene.add} closes>
+      <Button
+        kind="plain"
+        title={TEXT.scene.newCode}
+        label={TEXT.scene.newCodeTitle}
+        onPress={() => overlay.open(AddMenu, { title: TEXT.scene.newCodeTitle, destination })}
+      />
+    </Header>
+  );
 
-  const header = <Header title={TEXT.scene.add} closes />;
   if (scrapbook.codes.length === 0) {
     return (
-      <Screen header={header}>
+      <Screen header={header} overlay={overlay}>
         <EmptyState icon="ticket-outline" title={TEXT.scene.noCodes} hint={TEXT.scene.noCodesHint}>
-          <ScanButton destination={{ storyId }} />
+          <ScanButton destination={destination} />
         </EmptyState>
       </Screen>
     );
   }
 
-  function toggle({ id }) {
-    setCodeIds(codeIds.includes(id) ? codeIds.filter((other) => other !== id) : [...codeIds, id]);
+  async function addPicked() {
+    if (await saving.run(() => save(addScenes, { story, codeIds }))) router.back();
   }
 
   const inStory = new Set(scenesIn(scrapbook, storyId).map((scene) => scene.codeId));
 
   function renderRow(code) {
-    const place = codeIds.indexOf(code.id) + 1;
-    const format = formatLabel(code);
+    const number = codeIds.indexOf(code.id) + 1;
     return (
       <CodeRow
         code={code}
         role="checkbox"
-        aria-checked={place > 0}
-        label={place > 0 ? TEXT.scene.picked(code.title, place) : undefined}
-        detail={inStory.has(code.id) ? TEXT.scene.inStory(format) : format}
-        trailing={<NumberBadge number={place} />}
-        onPress={() => toggle(code)}
+        aria-checked={number > 0}
+        label={number > 0 ? TEXT.scene.picked(code.title, number) : undefined}
+        detail={TEXT.joined(inStory.has(code.id) && TEXT.scene.inStory, kindAndFormat(code))}
+        trailing={<NumberBadge number={number} />}
+        onPress={() => setCodeIds((ids) => toggled(ids, code.id))}
       />
     );
   }
 
-  const sections = scrapbook.categories
-    .map(({ id, name }) => ({ key: id, title: name, data: codesIn(scrapbook, id), renderRow }))
-    .filter(({ data }) => data.length > 0);
+  const addAllButton = (name, codes) => ({
+    title: TEXT.scene.addAll,
+    label: TEXT.scene.addAllOf(name),
+    onPress: () => setCodeIds((ids) => [...new Set([...ids, ...codes.map(({ id }) => id)])]),
+  });
   const addButton = (
     <Button
       title={TEXT.scene.addPicked(codeIds.length)}
@@ -79,8 +93,8 @@ export function AddScenesScreen() {
   );
 
   return (
-    <Screen header={header} footer={addButton} isSaving={saving.isSaving}>
-      <GroupedList sections={sections} />
+    <Screen header={header} footer={addButton} overlay={overlay} isSaving={saving.isSaving}>
+      <CodeBrowser renderRow={renderRow} buttonFor={addAllButton} />
     </Screen>
   );
 }

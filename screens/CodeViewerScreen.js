@@ -1,49 +1,45 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { CodeDetailsSheet } from '../components/codes/CodeDetailsSheet';
-import { GoHome } from '../components/frame/GoHome';
+import { CodeMenu } from '../components/codes/CodeMenu';
+import { GoBack } from '../components/frame/GoBack';
 import { CodePresenter } from '../components/viewer/CodePresenter';
 import { PageCount } from '../components/viewer/PageCount';
+import { detailsAction } from '../components/viewer/PresenterHeader';
 import { useScrapbook } from '../contexts/ScrapbookContext';
-import { useToast } from '../contexts/ToastContext';
-import { useChange } from '../hooks/useChange';
 import { useOverlay } from '../hooks/useOverlay';
 import { TEXT } from '../locales/en';
-import { pinCode } from '../store/changes/codes';
-import { codesIn, findCategory, findCode } from '../store/selectors';
+import { codesIn, findCategory, findCode, wholeScrapbook } from '../store/selectors';
 
 export function CodeViewerScreen() {
   const { id } = useLocalSearchParams();
-  const opened = useScrapbook(findCode, id);
-  return opened ? <CodeViewer key={id} opened={opened} /> : <GoHome />;
+  return <CodeViewer key={id} openedId={id} />;
 }
 
-function CodeViewer({ opened }) {
-  const save = useChange();
-  const toast = useToast();
-  const category = useScrapbook(findCategory, opened.categoryId);
-  const codes = useScrapbook(codesIn, opened.categoryId);
-  const pages = useMemo(() => codes.map((code) => ({ id: code.id, code })), [codes]);
+// The code on show, wherever it is moved. Once it is deleted, its neighbour takes over.
+function useShownCode(openedId) {
+  const scrapbook = useScrapbook(wholeScrapbook);
+  const [lastShown, show] = useState(() => findCode(scrapbook, openedId) ?? {});
+  const neighbours = codesIn(scrapbook, lastShown.categoryId);
+  const code =
+    findCode(scrapbook, lastShown.id) ?? neighbours[lastShown.sortIndex] ?? neighbours.at(-1);
+  if (code && code !== lastShown) show(code);
+  return [code, show];
+}
+
+function CodeViewer({ openedId }) {
+  const [code, show] = useShownCode(openedId);
+  const category = useScrapbook(findCategory, code?.categoryId);
+  const codes = useScrapbook(codesIn, code?.categoryId);
+  const pages = useMemo(() => codes.map((each) => ({ id: each.id, code: each })), [codes]);
   const overlay = useOverlay();
-
-  const [shownId, setShownId] = useState(opened.id);
-  const code = codes.find(({ id }) => id === shownId) ?? opened;
-
-  async function togglePin() {
-    const pinned = !code.pinned;
-    if (await save(pinCode, { id: code.id, pinned })) {
-      toast.show(pinned ? TEXT.code.pinned : TEXT.code.unpinned);
-    }
-  }
+  if (!code) return <GoBack />;
 
   const actions = [
-    code.pinned
-      ? { icon: 'bookmark', color: 'accent', label: TEXT.code.unpin, onPress: togglePin }
-      : { icon: 'bookmark-outline', label: TEXT.code.pin, onPress: togglePin },
+    detailsAction(code, overlay),
     {
-      icon: 'information-circle-outline',
-      label: TEXT.code.details,
-      onPress: () => overlay.open(CodeDetailsSheet, { code }),
+      icon: 'ellipsis-horizontal',
+      label: TEXT.actions.more,
+      onPress: () => overlay.open(CodeMenu, { code }),
     },
   ];
 
@@ -52,7 +48,7 @@ function CodeViewer({ opened }) {
       caption={category.name}
       pages={pages}
       index={code.sortIndex}
-      onIndexChange={(index) => setShownId(codes[index].id)}
+      onIndexChange={(index) => show(codes[index])}
       pageLabels={TEXT.code}
       actions={actions}
       progress={codes.length > 1 && <PageCount index={code.sortIndex} count={codes.length} />}

@@ -1,5 +1,7 @@
 import { Button } from '../components/basics/Button';
 import { EmptyState } from '../components/basics/EmptyState';
+import { StatusLine } from '../components/basics/StatusLine';
+import { CategoryLookSheet } from '../components/categories/CategoryLookSheet';
 import { CategoryNameDialog } from '../components/categories/CategoryNameDialog';
 import { CategoryRow } from '../components/categories/CategoryRow';
 import { DeleteCategorySheet } from '../components/categories/DeleteCategorySheet';
@@ -31,21 +33,22 @@ export function EditCategoriesScreen() {
     }
   }
 
-  const newButton = (
-    <Button
-      kind="tinted"
-      icon="add"
-      title={TEXT.categories.newTitle}
-      onPress={() => overlay.open(CategoryNameDialog)}
-    />
+  const footer = (
+    <>
+      {scrapbook.categories.length > 0 && (
+        <StatusLine icon="color-palette-outline" text={TEXT.looks.hint} />
+      )}
+      <Button
+        kind="tinted"
+        icon="add"
+        title={TEXT.categories.newTitle}
+        onPress={() => overlay.open(CategoryNameDialog)}
+      />
+    </>
   );
 
   return (
-    <Screen
-      header={<Header title={TEXT.categories.editTitle} />}
-      footer={newButton}
-      overlay={overlay}
-    >
+    <Screen header={<Header title={TEXT.categories.editTitle} />} footer={footer} overlay={overlay}>
       {scrapbook.categories.length === 0 ? (
         <EmptyState
           icon="folder-outline"
@@ -58,7 +61,11 @@ export function EditCategoriesScreen() {
           records={scrapbook.categories}
           nameOf={(category) => category.name}
           renderRow={(category) => (
-            <CategoryRow category={category} leading={null} onPress={() => rename(category)} />
+            <CategoryRow
+              category={category}
+              accessibilityHint={TEXT.looks.hint}
+              onPress={() => overlay.open(CategoryLookSheet, { id: category.id })}
+            />
           )}
           actionsFor={(category) => [
             renameAction(category.name, () => rename(category)),

@@ -6,27 +6,19 @@ import { Screen } from '../components/frame/Screen';
 import { EditList } from '../components/lists/EditList';
 import { deleteAction, renameAction } from '../components/lists/rowActions';
 import { NewStoryDialog } from '../components/stories/NewStoryDialog';
-import { RenameStoryDialog } from '../components/stories/RenameStoryDialog';
+import { StoryMenu } from '../components/stories/StoryMenu';
 import { StoryRow } from '../components/stories/StoryRow';
+import { useStoryActions } from '../components/stories/useStoryActions';
 import { useScrapbook } from '../contexts/ScrapbookContext';
-import { useChange } from '../hooks/useChange';
-import { useConfirm } from '../hooks/useConfirm';
 import { useOverlay } from '../hooks/useOverlay';
 import { TEXT } from '../locales/en';
-import { deleteStory } from '../store/changes/stories';
 import { allStories } from '../store/selectors';
 
 export function EditStoriesScreen() {
   const router = useRouter();
-  const save = useChange();
-  const { confirmDelete } = useConfirm();
   const stories = useScrapbook(allStories);
   const overlay = useOverlay();
-
-  async function askToDelete({ id, name }) {
-    if (await confirmDelete(TEXT.actions.confirmDelete(name), TEXT.stories.deleteMessage))
-      save(deleteStory, { id });
-  }
+  const actions = useStoryActions(overlay.open);
 
   const newButton = (
     <Button
@@ -52,11 +44,12 @@ export function EditStoriesScreen() {
               leading={null}
               detailColor="accent"
               onPress={() => router.navigate(`/story/${story.id}/edit`)}
+              onLongPress={() => overlay.open(StoryMenu, { story })}
             />
           )}
           actionsFor={(story) => [
-            renameAction(story.name, () => overlay.open(RenameStoryDialog, { story })),
-            deleteAction(story.name, () => askToDelete(story)),
+            renameAction(story.name, () => actions.rename(story)),
+            deleteAction(story.name, () => actions.askToDelete(story)),
           ]}
         />
       )}

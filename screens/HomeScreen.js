@@ -4,7 +4,7 @@ import { CategoryRow } from '../components/categories/CategoryRow';
 import { Screen } from '../components/frame/Screen';
 import { FirstCodeCard } from '../components/home/FirstCodeCard';
 import { HomeHeader } from '../components/home/HomeHeader';
-import { PinnedStrip } from '../components/home/PinnedStrip';
+import { PinnedGrid } from '../components/home/PinnedGrid';
 import { QuickScanCard } from '../components/home/QuickScanCard';
 import { RecoveryNotice } from '../components/home/RecoveryNotice';
 import { AddMenu } from '../components/importing/AddMenu';
@@ -12,6 +12,7 @@ import { CreateRow } from '../components/lists/CreateRow';
 import { GroupedList } from '../components/lists/GroupedList';
 import { CHEVRON } from '../components/lists/Row';
 import { NewStoryDialog } from '../components/stories/NewStoryDialog';
+import { StoryMenu } from '../components/stories/StoryMenu';
 import { StoryRow } from '../components/stories/StoryRow';
 import { useScrapbook } from '../contexts/ScrapbookContext';
 import { useOverlay } from '../hooks/useOverlay';
@@ -40,7 +41,12 @@ export function HomeScreen() {
       button: editButton(TEXT.stories.editTitle, '/edit-stories'),
       data: stories,
       renderRow: (story) => (
-        <StoryRow story={story} trailing={CHEVRON} onPress={goTo(`/story/${story.id}`)} />
+        <StoryRow
+          story={story}
+          trailing={CHEVRON}
+          onPress={goTo(`/story/${story.id}`)}
+          onLongPress={() => overlay.open(StoryMenu, { story })}
+        />
       ),
       emptyRow: <CreateRow title={TEXT.stories.createFirst} onPress={onNewStory} />,
     },
@@ -81,7 +87,7 @@ export function HomeScreen() {
     <>
       <RecoveryNotice />
       <QuickScanCard onPress={goTo('/quick-scan')} />
-      {isNew ? <FirstCodeCard /> : <PinnedStrip />}
+      {isNew ? <FirstCodeCard /> : <PinnedGrid open={overlay.open} />}
     </>
   );
 

@@ -2,25 +2,29 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { ButtonRow } from '../components/basics/ButtonRow';
 import { Icon } from '../components/basics/Icon';
-import { GoHome } from '../components/frame/GoHome';
+import { IconButton } from '../components/basics/IconButton';
+import { GoBack } from '../components/frame/GoBack';
 import { Header } from '../components/frame/Header';
 import { Screen } from '../components/frame/Screen';
 import { CardSlice } from '../components/lists/CardSlice';
 import { EditList } from '../components/lists/EditList';
-import { deleteAction } from '../components/lists/rowActions';
+import { deleteAction, moreAction } from '../components/lists/rowActions';
 import { NoScenes } from '../components/stories/NoScenes';
 import { NoteDialog } from '../components/stories/NoteDialog';
-import { RenameStoryDialog } from '../components/stories/RenameStoryDialog';
+import { SceneMenu } from '../components/stories/SceneMenu';
 import { SceneRow } from '../components/stories/SceneRow';
+import { StoryMenu } from '../components/stories/StoryMenu';
 import { StoryRow } from '../components/stories/StoryRow';
 import { UndoBar } from '../components/stories/UndoBar';
 import { useSceneDeletion } from '../components/stories/useSceneDeletion';
+import { useStoryActions } from '../components/stories/useStoryActions';
 import { SPACE } from '../constants/sizes';
 import { useScrapbook } from '../contexts/ScrapbookContext';
 import { useOverlay } from '../hooks/useOverlay';
 import { useScenes } from '../hooks/useScenes';
 import { TEXT } from '../locales/en';
-import { findStory, resumeScene } from '../store/selectors';
+import { sceneToOpen } from '../store/bookmarks';
+import { findStory } from '../store/selectors';
 
 // Each edit is saved as it is made, so there is nothing to lose by leaving.
 export function StoryEditorScreen() {
@@ -28,10 +32,22 @@ export function StoryEditorScreen() {
   const router = useRouter();
   const story = useScrapbook(findStory, id);
   const scenes = useScenes(id);
-  const currentScene = useScrapbook(resumeScene, id);
+  const currentScene = useScrapbook(sceneToOpen, id);
   const deletion = useSceneDeletion(id);
   const overlay = useOverlay();
-  if (!story) return <GoHome />;
+  const actions = useStoryActions(overlay.open);
+  if (!story) return <GoBack />;
+
+  const showSceneMenu = (scene) => overlay.open(SceneMenu, { scene, sceneCount: scenes.length });
+  const header = (
+    <Header title={TEXT.stories.editorTitle}>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={TEXT.actions.more}
+        onPress={() => overlay.open(StoryMenu, { story })}
+      />
+    </Header>
+  );
 
   const buttons = [
     {
@@ -50,13 +66,13 @@ export function StoryEditorScreen() {
   );
 
   return (
-    <Screen header={<Header title={TEXT.stories.editorTitle} />} footer={footer} overlay={overlay}>
+    <Screen header={header} footer={footer} overlay={overlay}>
       <CardSlice style={styles.name}>
         <StoryRow
           story={story}
           label={TEXT.actions.renameNamed(story.name)}
           trailing={<Icon name="create-outline" color="quiet" />}
-          onPress={() => overlay.open(RenameStoryDialog, { story })}
+          onPress={() => actions.rename(story)}
         />
       </CardSlice>
       {scenes.length === 0 ? (
@@ -71,11 +87,16 @@ export function StoryEditorScreen() {
             <SceneRow
               scene={scene}
               index={index}
+              isCrowded
+              onLongPress={() => showSceneMenu(scene)}
               notePlaceholder={TEXT.scene.addNote}
               onPress={() => overlay.open(NoteDialog, { scene })}
             />
           )}
-          actionsFor={(scene) => [deleteAction(scene.code.title, () => deletion.remove(scene))]}
+          actionsFor={(scene) => [
+            moreAction(scene.code.title, () => showSceneMenu(scene)),
+            deleteAction(scene.code.title, () => deletion.remove(scene)),
+          ]}
         />
       )}
     </Screen>

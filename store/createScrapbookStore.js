@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand';
+import { dropExpiredBookmarks, followDeletedScenes } from './bookmarks';
 import { checkChange } from './checkChange';
 import { NewerDataError } from './errors';
 import { loadScrapbook } from './loadScrapbook';
@@ -41,9 +42,11 @@ export function createScrapbookStore({ storage, spareFile, newId }) {
     }
 
     async function commit(change, details) {
-      const before = get().scrapbook;
+      const before = dropExpiredBookmarks(get().scrapbook);
       try {
-        const after = tidy(change(before, details, { newId, now: new Date().toISOString() }));
+        const now = new Date().toISOString();
+        const changed = tidy(change(before, details, { newId, now }));
+        const after = followDeletedScenes(before, changed, now);
         checkChange(before, after);
         await writer.save(after);
         set({ scrapbook: after });

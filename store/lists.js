@@ -31,7 +31,7 @@ export function removeRecord(scrapbook, key, id) {
 }
 
 // Puts a record, new or not, at an index among those that share its parent.
-export function placeRecord(scrapbook, key, record, index) {
+export function insertRecord(scrapbook, key, record, index) {
   const parent = PARENT_FIELDS[key];
   const records = scrapbook[key].filter((other) => other.id !== record.id);
   const siblings = records.filter((other) => !parent || other[parent] === record[parent]);

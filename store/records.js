@@ -31,7 +31,13 @@ const original = v.object({
 });
 
 const SCHEMAS = {
-  categories: v.object({ ...listed, name: text, createdAt: v.optional(moment) }),
+  categories: v.object({
+    ...listed,
+    name: text,
+    createdAt: v.optional(moment),
+    color: v.optional(text),
+    icon: v.optional(text),
+  }),
   stories: v.object({ ...listed, name: text, createdAt: v.optional(moment) }),
   codes: v.object({
     ...listed,
@@ -43,6 +49,8 @@ const SCHEMAS = {
     createdAt: v.optional(moment),
     updatedAt: v.optional(moment),
     pinned: v.optional(v.boolean()),
+    note: v.optional(v.string()),
+    color: v.optional(text),
     original: v.nullish(original),
     check: v.optional(v.picklist(['matches', 'differs'])),
     hint: v.optional(v.object({ mask: between(0, 7), version: between(1, 40) })),
@@ -52,6 +60,7 @@ const SCHEMAS = {
     schemaVersion: v.literal(SCHEMA_VERSION),
     torchLastOn: v.boolean(),
     resumeSceneIds: v.optional(v.array(text)),
+    storiesLeftAt: v.optional(v.record(text, moment)),
     stagedKeys: v.optional(v.array(v.picklist(COLLECTIONS))),
     wasRestored: v.optional(v.boolean()),
     unreadableCount: v.optional(integer),

@@ -17,8 +17,10 @@ function groupBy(field) {
 
 const byCategory = groupBy('categoryId');
 const byStory = groupBy('storyId');
+// "Ticket 2" comes before "Ticket 10".
+const titleOrder = new Intl.Collator(undefined, { numeric: true });
 const pinnedByTitle = weakMemoize((codes) =>
-  codes.filter((code) => code.pinned).sort((a, b) => a.title.localeCompare(b.title)),
+  codes.filter((code) => code.pinned).sort((a, b) => titleOrder.compare(a.title, b.title)),
 );
 
 export const wholeScrapbook = (scrapbook) => scrapbook;
@@ -37,11 +39,6 @@ export const pinnedCodes = ({ codes }) => pinnedByTitle(codes);
 export function countScenesOf({ scenes }, codes) {
   const wanted = byId(codes);
   return scenes.filter((scene) => wanted.has(scene.codeId)).length;
-}
-
-export function resumeScene({ appState, scenes }, storyId) {
-  const places = (appState.resumeSceneIds ?? NONE).map((id) => byId(scenes).get(id));
-  return places.find((scene) => scene.storyId === storyId);
 }
 
 // People tend to file several codes in a row into the same category.

@@ -33,14 +33,6 @@ function dropOrphanScenes(scrapbook) {
   return { ...scrapbook, scenes };
 }
 
-function dropOrphanPlaces(scrapbook) {
-  const { appState, scenes } = scrapbook;
-  const places = appState.resumeSceneIds ?? [];
-  const resumeSceneIds = keep(places, (id) => byId(scenes).has(id));
-  if (resumeSceneIds === places) return scrapbook;
-  return { ...scrapbook, appState: { ...appState, resumeSceneIds } };
-}
-
 function renumber(records, parentField) {
   const counts = new Map();
   const numbered = records.map((record) => {
@@ -55,7 +47,7 @@ function renumber(records, parentField) {
 // Runs after every load and change: no reference dangles, and each sortIndex is the record's
 // index in its list. So a change only has to add, remove or move records.
 export function tidy(scrapbook) {
-  const tidied = { ...dropOrphanPlaces(dropOrphanScenes(recoverStrayCodes(scrapbook))) };
+  const tidied = dropOrphanScenes(recoverStrayCodes(scrapbook));
   for (const key of COLLECTIONS) tidied[key] = renumber(tidied[key], PARENT_FIELDS[key]);
   return tidied;
 }

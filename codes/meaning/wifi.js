@@ -4,6 +4,14 @@ const FIELD = /(?:\\[^]|[^;\\])+/g;
 const QUOTED = /^"((?:\\[^]|[^\\])*)"$/;
 
 export const NO_SECURITY = 'nopass';
+export const SECURITIES = ['WPA', 'SAE', 'WEP', NO_SECURITY];
+
+const escaped = (value) => value.replace(/[\\;,:"]/g, '\\$&');
+
+export function writeWifi({ name, password, security, isHidden }) {
+  const passwordField = security === NO_SECURITY ? '' : `P:${escaped(password)};`;
+  return `WIFI:T:${security};S:${escaped(name)};${passwordField}${isHidden ? 'H:true;' : ''};`;
+}
 
 function readField(field) {
   const [key, ...rest] = field.split(':');

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatLabel } from '../../codes/formats';
 import { meaningOf } from '../../codes/meaning/meaningOf';
 import { RADIUS, SPACE } from '../../constants/sizes';
@@ -8,18 +8,8 @@ import { Badge } from '../basics/Badge';
 import { Card } from '../basics/Card';
 import { Fact } from '../basics/Fact';
 import { BoardingStub } from './BoardingStub';
-import { formatIcon } from './formatIcon';
+import { formatIcon, kindIcon } from './icons';
 import { PayloadText } from './PayloadText';
-
-const KIND_ICONS = {
-  boardingPass: 'airplane-outline',
-  data: 'ticket-outline',
-  key: 'key-outline',
-  link: 'globe-outline',
-  railTicket: 'train-outline',
-  text: 'text-outline',
-  wifi: 'wifi-outline',
-};
 
 // What a code says, for Details and Quick Result: its kind and format, any fields, and its text.
 export function CodeContent({ code }) {
@@ -31,16 +21,18 @@ export function CodeContent({ code }) {
   return (
     <>
       <View style={styles.badges}>
-        <Badge icon={KIND_ICONS[kind]} label={TEXT.kinds[kind]} />
+        <Badge icon={kindIcon(code)} label={TEXT.kinds[kind]} />
         <Badge icon={formatIcon(code)} label={formatLabel(code)} color="quiet" />
       </View>
       {kind === 'wifi' && <WifiFacts wifi={meaning} />}
       {kind === 'boardingPass' && <BoardingStub pass={meaning} ground="card" />}
-      {hasFields ? (
-        <PayloadText code={code} type="payloadSmall" color="quiet" />
-      ) : (
-        <PayloadText code={code} />
-      )}
+      <ScrollView nestedScrollEnabled alwaysBounceVertical={false} style={styles.text}>
+        {hasFields ? (
+          <PayloadText code={code} type="payloadSmall" color="quiet" />
+        ) : (
+          <PayloadText code={code} />
+        )}
+      </ScrollView>
       {addOn && <Fact label={TEXT.code.addOn} value={addOn} type="payloadMedium" />}
     </>
   );
@@ -67,5 +59,6 @@ const styles = StyleSheet.create({
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
   facts: { gap: SPACE.parts, padding: SPACE.screen, borderRadius: RADIUS.list },
   factRow: { flexDirection: 'row', gap: SPACE.screen },
+  text: { flexGrow: 0, maxHeight: 180 },
   wide: { flex: 1 },
 });

@@ -3,15 +3,16 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { byteCount } from '../../codes/content';
 import { squeezeDrawing } from '../../codes/fitDrawing';
-import { PAPER } from '../../constants/colors';
+import { DARK, PAPER } from '../../constants/colors';
 import { RADIUS } from '../../constants/sizes';
 import { PaletteContext } from '../../contexts/PaletteContext';
 import { useIsRowVisible } from '../../contexts/VisibleRowsContext';
 import { useRedraw } from '../../hooks/useRedraw';
 import { Card } from '../basics/Card';
 import { Icon } from '../basics/Icon';
+import { tintOf } from '../basics/tintOf';
 import { CodeImage } from './CodeImage';
-import { formatIcon } from './formatIcon';
+import { formatIcon } from './icons';
 
 const SPACE_INSIDE = { width: 38, height: 38 };
 // Past either of these, a thumbnail is a grey smudge.
@@ -23,10 +24,12 @@ export const CodeThumbnail = memo(function CodeThumbnail({ code, rowId = code.id
   const isFocused = useIsFocused();
   const isSparse = byteCount(code) <= MAX_BYTES;
   const { drawing } = useRedraw(code, isSparse && isVisible && isFocused ? 'ahead' : 'never');
+  // The dark theme's text colours are soft enough to frame white in either theme.
+  const borderColor = DARK[tintOf(code)];
 
   return (
     <PaletteContext value={PAPER}>
-      <Card accessibilityIgnoresInvertColors style={styles.tile}>
+      <Card accessibilityIgnoresInvertColors style={[styles.tile, { borderColor }]}>
         {isSparse && drawing && drawing.width <= MAX_MODULES ? (
           <CodeImage drawing={drawing} {...squeezeDrawing(drawing, SPACE_INSIDE)} />
         ) : (
@@ -39,10 +42,11 @@ export const CodeThumbnail = memo(function CodeThumbnail({ code, rowId = code.id
 
 const styles = StyleSheet.create({
   tile: {
-    width: 44,
-    height: 44,
+    width: 48,
+    height: 48,
+    borderWidth: 3,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.badge,
+    borderRadius: RADIUS.tile,
   },
 });

@@ -3,35 +3,33 @@ import { HEIGHT } from '../../constants/sizes';
 import { AppText } from '../basics/AppText';
 import { BackButton } from './BackButton';
 
-// A screen whose content has a title of its own gives a `caption`. The children are the actions.
-export function Header({ title, caption, closes, children }) {
+// The children are the actions. The title stays centred for as long as there is room for it, if
+// they are no wider than `actionsWidth`.
+export function Header({ title, closes, actionsWidth = 62, children }) {
   return (
-    <View style={styles.header}>
-      <View style={title && styles.side}>
-        <BackButton closes={closes} />
-      </View>
-      {title ? (
-        <AppText type="title" role="heading" isCentered numberOfLines={2} style={styles.lines}>
-          {title}
-        </AppText>
-      ) : (
-        <AppText type="heading" color="quiet" numberOfLines={1} style={styles.lines}>
-          {caption}
-        </AppText>
-      )}
-      <View style={[styles.side, styles.actions]}>{children}</View>
-    </View>
+    <HeaderBar>
+      <BackButton closes={closes} />
+      <View style={[styles.balance, { width: actionsWidth - HEIGHT.touch }]} />
+      <AppText type="title" role="heading" isCentered numberOfLines={2} style={styles.title}>
+        {title}
+      </AppText>
+      <View style={[styles.actions, { minWidth: actionsWidth }]}>{children}</View>
+    </HeaderBar>
   );
 }
 
+export function HeaderBar({ children }) {
+  return <View style={styles.bar}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
-  header: {
+  bar: {
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: HEIGHT.header,
     paddingHorizontal: 6,
   },
-  side: { flexDirection: 'row', minWidth: 62 },
-  lines: { flex: 1 },
-  actions: { justifyContent: 'flex-end' },
+  balance: { flexShrink: 1000 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  actions: { flexDirection: 'row', justifyContent: 'flex-end' },
 });

@@ -8,7 +8,7 @@ import { AppText } from '../basics/AppText';
 import { Card } from '../basics/Card';
 import { Icon } from '../basics/Icon';
 import { Touchable } from '../basics/Touchable';
-import { formatIcon } from '../codes/formatIcon';
+import { formatIcon } from '../codes/icons';
 
 export function FormatToggle({ value, onChange }) {
   return (

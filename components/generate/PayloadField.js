@@ -1,38 +1,30 @@
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { checkTyped, TYPED_LIMITS } from '../../codes/checkTyped';
 import { formatLabel } from '../../codes/formats';
 import { payloadLength } from '../../codes/payload';
 import { HEIGHT } from '../../constants/sizes';
 import { TYPE } from '../../constants/typography';
 import { TEXT } from '../../locales/en';
-import { TextField } from '../forms/TextField';
+import { VerbatimField } from './VerbatimField';
 
-// Everything that lets a keyboard rewrite what was typed.
-const VERBATIM = {
-  autoCapitalize: 'none',
-  autoComplete: 'off',
-  autoCorrect: false,
-  spellCheck: false,
-  smartInsertDelete: false,
-};
+export const describeProblem = (problem, code) =>
+  problem && TEXT.generate.errors[problem.cause](problem, formatLabel(code));
 
-export function PayloadField({ code, onChange }) {
-  const { format, payload } = code;
-  const problem = checkTyped(code);
+export function PayloadField({ format, text, onChange }) {
+  const problem = checkTyped({ format, payload: text });
 
   return (
-    <TextField
+    <VerbatimField
       multiline
+      isAsciiOnly={format === 'code128'}
       label={TEXT.generate.label}
       placeholder={TEXT.generate.placeholders[format]}
-      value={payload}
+      value={text}
       onChangeText={onChange}
-      counter={TEXT.counter(payloadLength(payload), TYPED_LIMITS[format])}
-      error={problem && TEXT.generate.errors[problem.cause](problem, formatLabel(code))}
-      errorDetail={problem?.character && TEXT.generate.culprit(problem.character)}
+      counter={TEXT.counter(payloadLength(text), TYPED_LIMITS[format])}
+      error={describeProblem(problem, { format })}
+      errorDetail={problem?.character && TEXT.generate.culprit(problem)}
       style={[styles.input, problem && styles.makesRoomForError]}
-      keyboardType={format === 'code128' && Platform.OS === 'ios' ? 'ascii-capable' : 'default'}
-      {...VERBATIM}
     />
   );
 }

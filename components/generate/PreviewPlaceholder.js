@@ -1,7 +1,7 @@
 import { TEXT } from '../../locales/en';
 import { AppText } from '../basics/AppText';
 import { Icon } from '../basics/Icon';
-import { formatIcon } from '../codes/formatIcon';
+import { formatIcon } from '../codes/icons';
 import { PreviewCard } from '../codes/PreviewCard';
 
 export function PreviewPlaceholder({ format }) {

@@ -2,6 +2,7 @@ import { use, useState } from 'react';
 import { whyUnsavable } from '../../codes/payload';
 import { findsOn } from '../../codes/readFiles';
 import { ClosingContext } from '../../contexts/OverlayContext';
+import { useToast } from '../../contexts/ToastContext';
 import { useAddingFlow } from '../../hooks/useAddingFlow';
 import { TEXT } from '../../locales/en';
 import { Button } from '../basics/Button';
@@ -13,24 +14,31 @@ import { ImportProgress } from './ImportProgress';
 import { useImport } from './useImport';
 
 // Brings codes in from the `source`, 'pictures' or 'files'. One goes to the Save screen and several
-// to Review, unless `onChoose` asks for a single one.
+// to Review. Given `onChoose`, or a code to replace, it asks for a single one instead.
 export function ImportSheet({ source, destination, onChoose, open, onClose }) {
   const flow = useAddingFlow(destination);
+  const toast = useToast();
   const [failures, setFailures] = useState(null);
   const title = TEXT.importing.titles[source];
+  const takesOneCode = Boolean(onChoose || destination?.replaceId);
+
+  function take(find) {
+    const obstacle = whyUnsavable(find.code);
+    if (onChoose) onChoose(find);
+    else if (obstacle) toast.show(TEXT.scan.unsavable[obstacle]);
+    else flow.save(find);
+  }
 
   function onDone(found) {
     const finds = findsOn(found.pages);
     const hasFailures = found.failures.length > 0;
-    const isOneCode = finds.length === 1 && !hasFailures;
+    const needsALook = finds.length > 1 || hasFailures;
     if (finds.length === 0 && hasFailures) return setFailures(found.failures);
-    if (finds.length > 0 && onChoose && !isOneCode)
-      return open(ChooseCodeSheet, { ...found, onChoose });
+    if (needsALook && takesOneCode) return open(ChooseCodeSheet, { ...found, onChoose: take });
 
     onClose();
-    if (isOneCode && onChoose) onChoose(finds[0]);
-    else if (isOneCode && !whyUnsavable(finds[0].code)) flow.save(finds[0]);
-    else if (finds.length > 0) flow.review(found);
+    if (needsALook) flow.review(found);
+    else if (finds.length === 1) take(finds[0]);
   }
 
   const progress = useImport(source, { isCancelled: use(ClosingContext), onDone });

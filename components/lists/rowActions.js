@@ -7,3 +7,7 @@ export function renameAction(name, onPress) {
 export function deleteAction(name, onPress) {
   return { icon: 'trash-outline', color: 'danger', label: TEXT.actions.deleteNamed(name), onPress };
 }
+
+export function moreAction(name, onPress) {
+  return { icon: 'ellipsis-horizontal', label: TEXT.actions.moreFor(name), onPress };
+}

@@ -10,7 +10,7 @@ import { Notice } from '../basics/Notice';
 import { StatusLine } from '../basics/StatusLine';
 import { CheckStatus } from '../codes/CheckStatus';
 import { CodePreview } from '../codes/CodePreview';
-import { formatIcon } from '../codes/formatIcon';
+import { formatIcon } from '../codes/icons';
 import { PayloadText } from '../codes/PayloadText';
 import { DuplicateNote } from './DuplicateNote';
 

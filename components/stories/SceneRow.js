@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { TEXT } from '../../locales/en';
 import { NumberBadge } from '../basics/NumberBadge';
 import { CodeThumbnail } from '../codes/CodeThumbnail';
 import { Row } from '../lists/Row';
 
-export function SceneRow({ scene, index, notePlaceholder, ...props }) {
+export function SceneRow({ scene, index, notePlaceholder, isCrowded, ...props }) {
+  const isNarrow = useIsNarrow();
   const { id, code, note } = scene;
   const picture = (
     <View>
@@ -21,7 +23,7 @@ export function SceneRow({ scene, index, notePlaceholder, ...props }) {
       detailLines={note ? 2 : 1}
       detailColor={note ? 'quiet' : 'accent'}
       label={TEXT.scene.label(index + 1, code.title, note || notePlaceholder)}
-      leading={picture}
+      leading={isCrowded && isNarrow ? <NumberBadge number={index + 1} /> : picture}
       {...props}
     />
   );

@@ -10,7 +10,10 @@ const MAX_SEGMENTS = 20;
 // One segment a scene. A story too long for that gets just two: behind and ahead.
 function segmentsOf(index, count) {
   if (count <= MAX_SEGMENTS) {
-    return Array.from({ length: count }, (_, place) => ({ flex: 1, isReached: place <= index }));
+    return Array.from({ length: count }, (_, position) => ({
+      flex: 1,
+      isReached: position <= index,
+    }));
   }
   return [
     { flex: index + 1, isReached: true },
@@ -30,8 +33,8 @@ export function StoryProgress({ scenes, index, onPress }) {
       style={styles.progress}
     >
       <View style={styles.bar}>
-        {segmentsOf(index, scenes.length).map(({ flex, isReached }, place) => (
-          <View key={place} style={[styles.segment, isReached && styles.reached, { flex }]} />
+        {segmentsOf(index, scenes.length).map(({ flex, isReached }, position) => (
+          <View key={position} style={[styles.segment, isReached && styles.reached, { flex }]} />
         ))}
       </View>
       <PageCount index={index} count={scenes.length} icon="chevron-up" caption={caption} />

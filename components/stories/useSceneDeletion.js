@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useScrapbook } from '../../contexts/ScrapbookContext';
 import { useChange } from '../../hooks/useChange';
 import { TEXT } from '../../locales/en';
+import { bookmarkedScene } from '../../store/bookmarks';
 import { deleteScene, restoreScene } from '../../store/changes/scenes';
 import { byId } from '../../store/lists';
 import { scenesIn } from '../../store/selectors';
@@ -20,18 +21,20 @@ export function useSceneDeletion(storyId) {
     // An earlier change may still be waiting, so the scenes are noted when this one's turn comes.
     let before;
     function noteAndDelete(scrapbook) {
-      before = scenesIn(scrapbook, storyId);
+      before = scrapbook;
       return deleteScene(scrapbook, { id });
     }
-    if (!(await save(noteAndDelete)) || !byId(before).has(id)) return;
+    const scene = (await save(noteAndDelete)) && byId(before.scenes).get(id);
+    if (!scene) return;
 
-    const others = before.filter((scene) => scene.id !== id);
-    setLast({ title, scene: byId(before).get(id), order: orderOf(others) });
+    const others = scenesIn(before, storyId).filter((other) => other !== scene);
+    const wasBookmarked = bookmarkedScene(before, storyId) === scene;
+    setLast({ title, scene, wasBookmarked, order: orderOf(others) });
     AccessibilityInfo.announceForAccessibility(TEXT.scene.canUndo(title));
   }
 
   async function undo() {
-    if (!(await save(restoreScene, { scene: last.scene }))) return;
+    if (!(await save(restoreScene, last))) return;
     AccessibilityInfo.announceForAccessibility(TEXT.scene.restored(last.title));
   }
 

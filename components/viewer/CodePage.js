@@ -20,7 +20,8 @@ const ROOM_FOR_A_FLAT_CODE = 140;
 // One code, as large as `display` asks: 'small', 'normal' or 'fullScreen'. Only the text under it
 // scrolls, so the code stays in front of the reader.
 export const CodePage = memo(function CodePage({ page, redraw, size, display, onDisplayChange }) {
-  const { code, note } = page;
+  const { code } = page;
+  const note = page.note || code.note;
   const { status, drawing } = redraw;
   const { scale: pixelRatio } = useWindowDimensions();
   const fontScale = useFontScale();

@@ -5,9 +5,9 @@ import { PAPER } from '../../constants/colors';
 import { HEIGHT, SPACE } from '../../constants/sizes';
 import { TEXT } from '../../locales/en';
 import { IconButton } from '../basics/IconButton';
-import { Header } from '../frame/Header';
 import { Screen } from '../frame/Screen';
 import { CodePager } from './CodePager';
+import { PresenterHeader } from './PresenterHeader';
 import { useBrightScreen } from './useBrightScreen';
 
 // The screen that is held up to a reader, for both the Code Viewer and the Story Player.
@@ -15,6 +15,7 @@ import { useBrightScreen } from './useBrightScreen';
 // the header and `progress` between the arrows.
 export function CodePresenter({
   caption,
+  captionButton,
   pages,
   index,
   onIndexChange,
@@ -41,17 +42,17 @@ export function CodePresenter({
     if (isFocused) AccessibilityInfo.announceForAccessibility(announcement);
   }, [isFocused, announcement]);
 
+  const sizeAction = {
+    icon: isSmall ? 'expand-outline' : 'contract-outline',
+    label: isSmall ? TEXT.code.larger : TEXT.code.smaller,
+    onPress: () => setDisplay(isSmall ? 'normal' : 'small'),
+  };
   const header = (
-    <Header caption={caption} closes>
-      <IconButton
-        icon={isSmall ? 'expand-outline' : 'contract-outline'}
-        label={isSmall ? TEXT.code.larger : TEXT.code.smaller}
-        onPress={() => setDisplay(isSmall ? 'normal' : 'small')}
-      />
-      {actions.map((action) => (
-        <IconButton key={action.label} {...action} />
-      ))}
-    </Header>
+    <PresenterHeader
+      caption={caption}
+      captionButton={captionButton}
+      actions={[sizeAction, ...actions]}
+    />
   );
 
   const arrow = (icon, label, target) => (

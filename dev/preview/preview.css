@@ -48,8 +48,9 @@
     background: #808080;
   }
 }
-/* A phone draws neither of these. */
+/* A phone has none of these browser defaults. */
 .phone :is(input, textarea) {
+  min-width: 0;
   outline: none;
 }
 .phone select {

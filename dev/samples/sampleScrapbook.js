@@ -8,7 +8,7 @@ export const SAMPLE_SCRAPBOOK = buildScrapbook({
   categories: {
     Travel: [
       { title: 'Airport parking', payload: 'https://example.org/parking/P3-77120' },
-      { title: 'Flight to Lisbon', ...sample('pdf417') },
+      { title: 'Flight to Lisbon', ...sample('pdf417'), pinned: true },
       { title: 'Luggage locker', ...sample('datamatrix') },
       { title: 'Tile museum', payload: 'https://example.org/tickets/8F3K-22QD?adults=2' },
       { title: 'Train to Porto', ...sample('aztec') },
@@ -18,8 +18,8 @@ export const SAMPLE_SCRAPBOOK = buildScrapbook({
     Cards: [
       { title: 'Gym card', ...sample('code128'), pinned: true },
       { title: 'Supermarket', ...sample('ean13'), pinned: true },
-      { title: 'Library', ...sample('code39') },
-      { title: 'Bakery stamps', ...sample('ean8') },
+      { title: 'Library', ...sample('code39'), pinned: true, note: 'PIN 4821' },
+      { title: 'Bakery stamps', ...sample('ean8'), pinned: true },
     ],
     Home: [
       { title: 'Guest Wi-Fi', ...sample('qr'), pinned: true },

@@ -1,5 +1,5 @@
-import { updateAppState } from '../lists';
-import { resumeScene, scenesIn } from '../selectors';
+import { bookmarkedScene, moveBookmark } from '../bookmarks';
+import { byId, updateAppState } from '../lists';
 
 export function dismissRecovery(scrapbook) {
   return updateAppState(scrapbook, { wasRestored: undefined, unreadableCount: undefined });
@@ -9,12 +9,12 @@ export function rememberTorch(scrapbook, { torchLastOn }) {
   return updateAppState(scrapbook, { torchLastOn });
 }
 
-// Only a story that is left midway has a place to continue from.
-export function rememberPlace(scrapbook, { storyId, sceneId }) {
-  const scenes = scenesIn(scrapbook, storyId);
-  const isMidway = sceneId !== scenes.at(0)?.id && sceneId !== scenes.at(-1)?.id;
+export function bookmarkScene(scrapbook, { id }, { now }) {
+  const scene = byId(scrapbook.scenes).get(id);
+  if (!scene) return scrapbook;
 
-  const previous = resumeScene(scrapbook, storyId);
-  const others = (scrapbook.appState.resumeSceneIds ?? []).filter((id) => id !== previous?.id);
-  return updateAppState(scrapbook, { resumeSceneIds: isMidway ? [...others, sceneId] : others });
+  const { storyId } = scene;
+  const oldSceneId = bookmarkedScene(scrapbook, storyId)?.id;
+  const sceneId = scene.sortIndex > 0 ? id : undefined;
+  return moveBookmark(scrapbook, { storyId, oldSceneId, sceneId }, now);
 }

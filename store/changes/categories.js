@@ -12,6 +12,11 @@ export function renameCategory(scrapbook, { id, name }) {
   return updateRecord(scrapbook, 'categories', id, { name: toOneLine(name) });
 }
 
+// `look` has a `color`, an `icon` or both.
+export function restyleCategory(scrapbook, { id, ...look }) {
+  return updateRecord(scrapbook, 'categories', id, look);
+}
+
 // Puts codes, new or not, at the end of a category. `category` is a saved one, or else it is
 // created unless its name exists.
 export function fileCodes(scrapbook, { codes, category }, stamp) {

@@ -1,10 +1,9 @@
 import { isSameCode } from '../../codes/content';
 import { toOneLine } from '../../text/names';
 import { byId, keep, updateRecord } from '../lists';
-import { findCode, findStory } from '../selectors';
+import { findCode } from '../selectors';
 import { fileCodes } from './categories';
 import { addScenes } from './scenes';
-import { addStory } from './stories';
 
 // Everything that describes the code itself, as against how it is filed.
 function symbolFields({ format, payload, original, check, hint, source }) {
@@ -23,9 +22,8 @@ export function addCodes(scrapbook, { codes, category, story, pickedIds = [] }, 
   const filed = fileCodes(scrapbook, { codes: records, category }, stamp);
   if (!story) return filed;
 
-  const withStory = findStory(filed, story.id) ? filed : addStory(filed, story, stamp);
   const codeIds = [...pickedIds, ...codes.map(({ id }) => id)];
-  return addScenes(withStory, { storyId: story.id, codeIds }, stamp);
+  return addScenes(filed, { story, codeIds }, stamp);
 }
 
 // For checks that finished after their codes were saved. One may have been replaced since.
@@ -53,6 +51,14 @@ export function renameCode(scrapbook, { id, title }, stamp) {
 
 export function pinCode(scrapbook, { id, pinned }, stamp) {
   return updateCode(scrapbook, id, { pinned }, stamp);
+}
+
+export function writeCodeNote(scrapbook, { id, note }, stamp) {
+  return updateCode(scrapbook, id, { note: note.trim() }, stamp);
+}
+
+export function colorCode(scrapbook, { id, color }, stamp) {
+  return updateCode(scrapbook, id, { color }, stamp);
 }
 
 export function moveCodes(scrapbook, { ids, category }, stamp) {

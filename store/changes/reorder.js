@@ -1,6 +1,6 @@
-import { byId, placeRecord } from '../lists';
+import { byId, insertRecord } from '../lists';
 
 export function reorder(scrapbook, { collection, id, index }) {
   const record = byId(scrapbook[collection]).get(id);
-  return record ? placeRecord(scrapbook, collection, record, index) : scrapbook;
+  return record ? insertRecord(scrapbook, collection, record, index) : scrapbook;
 }

@@ -1,8 +1,24 @@
-import { addRecords, placeRecord, removeRecord, updateRecord } from '../lists';
+import { addRecords, insertRecord, removeRecord, updateRecord } from '../lists';
+import { findCode, findStory } from '../selectors';
+import { bookmarkScene } from './appState';
+import { addStory } from './stories';
 
-export function addScenes(scrapbook, { storyId, codeIds }, { newId }) {
-  const scenes = codeIds.map((codeId) => ({ id: newId(), storyId, codeId, note: '' }));
-  return addRecords(scrapbook, 'scenes', scenes);
+// The `story` is created if it is new.
+export function addScenes(scrapbook, { story, codeIds }, stamp) {
+  const withStory = findStory(scrapbook, story.id) ? scrapbook : addStory(scrapbook, story, stamp);
+  const scenes = codeIds.map((codeId) => ({
+    id: stamp.newId(),
+    storyId: story.id,
+    codeId,
+    note: '',
+  }));
+  return addRecords(withStory, 'scenes', scenes);
+}
+
+export function changeSceneCode(scrapbook, { id, codeId }) {
+  return findCode(scrapbook, codeId)
+    ? updateRecord(scrapbook, 'scenes', id, { codeId })
+    : scrapbook;
 }
 
 export function writeNote(scrapbook, { id, note }) {
@@ -13,6 +29,7 @@ export function deleteScene(scrapbook, { id }) {
   return removeRecord(scrapbook, 'scenes', id);
 }
 
-export function restoreScene(scrapbook, { scene }) {
-  return placeRecord(scrapbook, 'scenes', scene, scene.sortIndex);
+export function restoreScene(scrapbook, { scene, wasBookmarked }, stamp) {
+  const restored = insertRecord(scrapbook, 'scenes', scene, scene.sortIndex);
+  return wasBookmarked ? bookmarkScene(restored, scene, stamp) : restored;
 }

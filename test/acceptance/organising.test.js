@@ -43,7 +43,7 @@ test('Shared code deletion', async () => {
   await tap('Travel, 2 codes');
   await tap('Edit');
 
-  await tap('Options for Pass');
+  await tap('More for Pass');
   await tap('Delete');
   expect(phone.alert.message).toContain('2 scenes');
 

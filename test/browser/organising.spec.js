@@ -50,7 +50,7 @@ test.describe("in a category's edit mode", () => {
   });
 
   test('a code is moved to another category', async ({ page }) => {
-    await tap(page, 'Options for Train');
+    await tap(page, 'More for Train');
     await tap(page, 'Move to…');
     await tap(page, 'Cards, 0 codes');
     await tap(page, 'Back');
@@ -59,7 +59,7 @@ test.describe("in a category's edit mode", () => {
   });
 
   test('a code is deleted with its scene', async ({ page }) => {
-    await tap(page, 'Options for Train');
+    await tap(page, 'More for Train');
     await tap(page, 'Delete');
     await tap(page.getByRole('alertdialog'), 'Delete');
     await tap(page, 'Back');

@@ -1,6 +1,7 @@
+import fc from 'fast-check';
 import { nearestDate, readBoardingPass } from '../../codes/meaning/boardingPass';
 import { kindAndFormat } from '../../codes/meaning/meaningOf';
-import { readWifi } from '../../codes/meaning/wifi';
+import { readWifi, writeWifi } from '../../codes/meaning/wifi';
 import { suggestTitle } from '../../codes/suggestTitle';
 
 const ONE_LEG = 'M1SAMPLE/TRAVELLER MR EQ7K2MD AMSLISXX 0671 131Y014A0052 100';
@@ -43,6 +44,17 @@ test.each([
   [String.raw`WIFI:S:\"quoted\";T:nopass;;`, { name: '"quoted"', security: 'nopass' }],
 ])('%s is the network %j', (text, network) => {
   expect(readWifi(text)).toMatchObject(network);
+});
+
+test('any Wi-Fi name and password read back as typed', () => {
+  const awkward = fc.string({ unit: fc.constantFrom(...'\\;,:" \naPS😀'), minLength: 1 });
+  const readsBack = fc.property(awkward, awkward, (name, password) => {
+    const network = { name, password, security: 'WPA', isHidden: false };
+
+    expect(readWifi(writeWifi(network))).toMatchObject(network);
+  });
+
+  fc.assert(readsBack, { seed: 20270108, numRuns: 500 });
 });
 
 test('a link cannot pose as another site', () => {

@@ -1,7 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { takeASecond } from '../fakes/fakeStorage';
-import { answerAlert, button, launch, swipeBack, tap, tapQuickly, wait } from '../support/app';
+import {
+  answerAlert,
+  button,
+  launch,
+  swipeBack,
+  tap,
+  tapQuickly,
+  type,
+  wait,
+} from '../support/app';
 import { scan } from '../support/camera';
+import { bringIn, picture, qr } from '../support/importing';
 import { editListOrder } from '../support/lists';
 
 const categories = { Travel: ['Flight', 'Train'], Stay: ['Hotel'], Empty: [] };
@@ -82,4 +92,37 @@ test('without saved codes offers to scan one, which joins the story', async () =
   await tap('Save');
 
   expect(editListOrder()).toEqual(['Ferry']);
+});
+
+test('keeps its picks through a search', async () => {
+  await startAdding('Other');
+  await pick('Train');
+
+  await type('Search codes', 'hot');
+  expect(screen.getAllByRole('checkbox')).toHaveLength(1);
+  await pick('Hotel');
+  await tap('Add 2 scenes');
+
+  expect(editListOrder()).toEqual(['Train', 'Hotel']);
+});
+
+test('Add All picks the rest of a category', async () => {
+  await startAdding('Other');
+  await pick('Train');
+
+  await tap('Add All in Travel');
+  await tap('Add 2 scenes');
+
+  expect(editListOrder()).toEqual(['Train', 'Flight']);
+});
+
+test('imported codes join the story, after the picks', async () => {
+  await startAdding('Other');
+  await pick('Train');
+
+  await tap('Scan or import a new code');
+  await bringIn([picture('zoo.png', qr('adult'), qr('child'))]);
+  await tap('Save 2 Codes');
+
+  expect(editListOrder()).toEqual(['Train', 'Zoo 1', 'Zoo 2']);
 });

@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { idOf } from '../../dev/samples/buildScrapbook';
 import { refuse } from '../fakes/fakeStorage';
 import { answerAlert, button, launch, swipeBack, tap, text, type } from '../support/app';
@@ -67,6 +68,24 @@ describe('in Edit Categories', () => {
     expect(button('TRAVEL, 2 codes')).toBeOnTheScreen();
   });
 
+  test("a category's icon is preset from its name", async () => {
+    await open();
+
+    await tap('Travel, 2 codes');
+
+    expect(screen.getByRole('radio', { name: 'Plane' })).toBeChecked();
+  });
+
+  test("a category's colour and icon can be changed", async () => {
+    const phone = await open();
+
+    await tap('Travel, 2 codes');
+    await tap('Teal', 'radio');
+    await tap('Train', 'radio');
+
+    expect(phone.storage.stored('categories')[0]).toMatchObject({ color: 'teal', icon: 'train' });
+  });
+
   test('an empty category is deleted after a confirm', async () => {
     await open();
 
@@ -133,7 +152,7 @@ describe("in a category's edit mode", () => {
   async function openOptions(title) {
     const phone = await launch({ route: '/category/Travel', categories, stories });
     await tap('Edit');
-    await tap(`Options for ${title}`);
+    await tap(`More for ${title}`);
     return phone;
   }
 
@@ -170,7 +189,7 @@ describe("in a category's edit mode", () => {
   test('editing ends with the last code', async () => {
     await launch({ route: `/category/${idOf('Cartões')}`, categories });
     await tap('Edit');
-    await tap('Options for Gym');
+    await tap('More for Gym');
     await tap('Delete');
     await answerAlert('Delete');
 
@@ -187,7 +206,7 @@ describe("in a category's edit mode", () => {
 
     await swipeBack();
 
-    expect(button('Options for Flight')).toBeOnTheScreen();
+    expect(button('More for Flight')).toBeOnTheScreen();
   });
 
   test('cancelling a deletion keeps the code', async () => {

@@ -23,7 +23,7 @@ describe('the second half of a double tap', () => {
   test('does not choose where a code goes', async () => {
     await openAt('/category/Travel');
     await tap('Edit');
-    await tap('Options for Flight');
+    await tap('More for Flight');
 
     await tapQuickly('Move to…');
     await tap('Cards, 2 codes');

@@ -35,11 +35,12 @@ describe.each([
     await launch({ route, ...SCRAPBOOK });
   });
 
-  test('every control has a role and a label', () => {
+  test('every control has a role and a name', () => {
     const controls = onScreen(({ type, props }) => type === 'View' && props.onClick);
 
     expect(controls).not.toEqual([]);
-    expect(controls.filter(({ props }) => !props.role || !props.accessibilityLabel)).toEqual([]);
+    expect(controls.filter(({ props }) => !props.role)).toEqual([]);
+    for (const control of controls) expect(control).toHaveAccessibleName();
   });
 
   test('the way out is clear of the status bar', () => {

@@ -80,6 +80,14 @@ test('Save takes the current text, not that of the preview', async () => {
 
 test.each([
   ['a letter that Code 128 lacks', 'Code 128', 'café', 'Remove “é”, or choose QR.'],
+  [
+    'a space that only looks plain',
+    'Code 128',
+    'a\u00a0b',
+    'Remove a non-breaking space, or choose QR.',
+  ],
+  ['a rare invisible character', 'Code 128', 'a\u2060b', /an invisible character \(U\+2060\)/],
+  ['only white space', 'QR', ' \n\t', /other than blank space/],
   ['a line break in Code 128', 'Code 128', 'a\nb', 'Remove a line break, or choose QR.'],
   [
     '81 characters of Code 128',
@@ -145,4 +153,37 @@ test('the way back from the saved code skips the generator, without a question',
 
   expect(currentRoute()).toBe('/');
   expect(phone.alert).toBeNull();
+});
+
+test.each([
+  ['EAN-13', '2001234567893'],
+  ['EAN-13', '0012345678905'],
+  ['EAN-8', '20012342'],
+  ['UPC-A', '012345678905'],
+])('a valid %s such as %s can be saved as one', async (format, digits) => {
+  await generate(digits, 'Code 128');
+
+  await tap(`Use ${format}`);
+  await tap('Save');
+  await tap('Save');
+
+  expect(screen.getByRole('img', { name: `${digits}, ${format} code` })).toBeOnTheScreen();
+});
+
+test('thirteen digits with a wrong check digit get a hint that does not stop the save', async () => {
+  await generate('2001234567890', 'Code 128');
+
+  expect(text(/check the digits/)).toBeOnTheScreen();
+  expect(button('Save')).toBeEnabled();
+});
+
+test('an open, hidden Wi-Fi network needs no password', async () => {
+  await launch({ route: '/generate' });
+  await tap('Wi-Fi', 'radio');
+
+  await type('Network name', 'Café; 2');
+  await tap('None', 'radio');
+  await tap('Hidden network', 'checkbox');
+
+  expect(await readShownCode()).toBe(String.raw`WIFI:T:nopass;S:Café\; 2;H:true;;`);
 });

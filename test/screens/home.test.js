@@ -1,4 +1,5 @@
-import { button, launch, restart, tap, text } from '../support/app';
+import { screen } from '@testing-library/react-native';
+import { button, launch, longPress, restart, tap, text } from '../support/app';
 import { readShownCode } from '../support/shownCode';
 
 test('categories and stories show while there are no codes', async () => {
@@ -11,7 +12,8 @@ test('categories and stories show while there are no codes', async () => {
 describe('a pinned code', () => {
   test('is one tap from launch', async () => {
     await launch({ route: '/code/Gym', categories: { Cards: ['Shop', 'Gym'] } });
-    await tap('Pin to Home');
+    await tap('More');
+    await tap('Pin');
 
     await restart();
     await tap('Gym');
@@ -19,18 +21,38 @@ describe('a pinned code', () => {
     expect(await readShownCode()).toBe('text of Gym');
   });
 
-  test('takes the strip with it when it is the last to be unpinned', async () => {
+  test('takes the grid with it when it is the last to be unpinned', async () => {
     await launch({ categories: { Cards: [{ title: 'Gym', pinned: true }] } });
 
-    await tap('Gym');
-    await tap('Unpin from Home');
-    await tap('Close');
+    await longPress('Gym');
+    await tap('Unpin');
 
     expect(text('Pinned')).toBeNull();
   });
 });
 
+describe('twelve pins', () => {
+  const pins = () =>
+    screen.getAllByRole('button', { name: /^Ticket/ }).map(({ props }) => props.accessibilityLabel);
+  const titles = Array.from({ length: 12 }, (_, index) => `Ticket ${index + 1}`);
+
+  beforeEach(() =>
+    launch({ categories: { Cards: titles.map((title) => ({ title, pinned: true })).reverse() } }),
+  );
+
+  test('show the first nine, in the order of their numbers', () => {
+    expect(pins()).toEqual(titles.slice(0, 9));
+  });
+
+  test('are all there after Show All', async () => {
+    await tap('Show All');
+
+    expect(pins()).toEqual(titles);
+  });
+});
+
 test.each([
+  '/review',
   '/save',
   '/code/gone',
   '/category/gone',

@@ -5,10 +5,20 @@ import { readShownCode } from '../support/shownCode';
 const categories = {
   Cafés: ['Crème (50%)', { title: 'Łódź tram', payload: 'ticket [a-z]\\' }],
   Travel: ['Straße', 'Билет 🎫', { title: 'Hotel', payload: 'BOOKING-4471' }],
+  Cards: [
+    'Sainsbury’s',
+    { title: 'Co-op', format: 'ean13', payload: '2001234567893' },
+    'ＪＲパス',
+    'أحمد',
+    'שָׁלוֹם',
+    { title: 'Gym card', note: 'Locker 9' },
+    'Cardiff bus',
+  ],
 };
+const stories = { 'Été à Paris': [['Straße', 'Platform 5']] };
 
 async function searchFor(query) {
-  await launch({ categories });
+  await launch({ categories, stories });
   await tap('Search');
   await type('Search codes', query);
 }
@@ -30,6 +40,15 @@ test.each([
   [' hotel  travel ', ['Hotel']],
   ['(50%', ['Crème (50%)']],
   ['[a-z]\\', ['Łódź tram']],
+  ['sainsburys', ['Sainsbury’s']],
+  ["sainsbury's", ['Sainsbury’s']],
+  ['coop', ['Co-op']],
+  ['jr', ['ＪＲパス']],
+  ['احمد', ['أحمد']],
+  ['שלום', ['שָׁלוֹם']],
+  ['2001-2345', ['Co-op']],
+  ['locker', ['Gym card']],
+  ['platform', ['Straße']],
 ])('searching for %j finds %j', async (query, titles) => {
   await searchFor(query);
 
@@ -56,4 +75,18 @@ test('a result opens the Code Viewer', async () => {
   await tap(/^Hotel/);
 
   expect(await readShownCode()).toBe('BOOKING-4471');
+});
+
+test('titles that start with the query come first, then those that hold it', async () => {
+  await searchFor('card');
+
+  expect(results().slice(0, 3)).toEqual(['Cardiff bus', 'Gym card', 'Sainsbury’s']);
+});
+
+test('a story is found by its name', async () => {
+  await searchFor('ete');
+
+  await tap('Été à Paris, 1 scene');
+
+  expect(text('Platform 5')).toBeOnTheScreen();
 });

@@ -59,6 +59,18 @@ describe('the editor', () => {
     expect(button('Porto, 3 scenes')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['Move to Top', ['Train', 'Flight', 'Hotel']],
+    ['Move to End', ['Flight', 'Hotel', 'Train']],
+  ])('has %s for a scene', async (choice, order) => {
+    await open();
+
+    await tap('More for Train');
+    await tap(choice);
+
+    expect(editListOrder()).toEqual(order);
+  });
+
   test('leads to the player', async () => {
     await open();
 

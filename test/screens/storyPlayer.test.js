@@ -1,9 +1,11 @@
 import { refuse } from '../fakes/fakeStorage';
 import {
+  answerAlert,
   button,
   lastAnnouncement,
   launch,
   restart,
+  setAppState,
   swipeLeft,
   swipeRight,
   tap,
@@ -99,15 +101,15 @@ describe('playing', () => {
     expect(await readShownCode()).toBe('text of Flight');
   });
 
-  test('starts over when its scene is deleted', async () => {
+  test('moves on to the next scene when its own is deleted', async () => {
     await play();
-    await jumpTo(5);
+    await jumpTo(3);
 
     await tap('Edit Story');
-    await tap('Delete Hotel');
+    await tap('Delete Train');
     await tap('Back');
 
-    expect(await readShownCode()).toBe('text of Parking');
+    expect(await readShownCode()).toBe('text of Museum');
   });
 
   test('an empty story leads to adding scenes', async () => {
@@ -122,59 +124,98 @@ describe('playing', () => {
 });
 
 describe('a story left midway', () => {
-  async function reopen() {
-    await restart();
-    await tap(/^Trip/);
-  }
-
   beforeEach(async () => {
     await play();
     await jumpTo(4);
   });
 
-  test('opens at its first scene, one tap from where it was', async () => {
-    await reopen();
-    expect(await readShownCode()).toBe('text of Parking');
+  test('opens there after a restart', async () => {
+    await restart();
+    await tap(/^Trip/);
 
-    await tap('Continue at scene 4');
     expect(await readShownCode()).toBe('text of Museum');
   });
 
-  test('keeps its place through a mere look at the first scene', async () => {
-    await reopen();
-    await reopen();
+  test('says where on Home', async () => {
+    await tap('Close');
 
-    expect(button('Continue at scene 4')).toBeOnTheScreen();
+    expect(button('Trip, 5 scenes · at 4, Museum')).toBeOnTheScreen();
   });
 
-  test('has its place follow the scene through reordering', async () => {
+  test('can be started over', async () => {
+    await tap('Start Over');
+    await restart({ route: '/story/Trip' });
+
+    expect(text('1 / 5')).toBeOnTheScreen();
+  });
+
+  test('keeps to its scene through reordering', async () => {
     await tap('Edit Story');
     await dropRow(3, 1);
+    await restart();
 
-    await reopen();
-
-    expect(button('Continue at scene 2')).toBeOnTheScreen();
+    expect(button('Trip, 5 scenes · at 2, Museum')).toBeOnTheScreen();
   });
 
-  test('loses its place with the scene', async () => {
+  test("moves to the next scene when its scene's code is deleted", async () => {
+    await restart({ route: '/code/Museum' });
+    await tap('More');
+    await tap('Delete');
+    await answerAlert('Delete');
+    await tap('Close');
+
+    expect(button('Trip, 4 scenes · at 4, Hotel')).toBeOnTheScreen();
+  });
+
+  test('is back at its scene when deleting that is undone', async () => {
     await tap('Edit Story');
     await tap('Delete Museum');
+    await tap('Undo');
+    await restart();
 
-    await reopen();
-
-    expect(button(/^Continue/)).toBeNull();
-  });
-
-  test('has no place once it is played to the end', async () => {
-    await swipeLeft();
-
-    await reopen();
-
-    expect(button(/^Continue/)).toBeNull();
+    expect(button('Trip, 5 scenes · at 4, Museum')).toBeOnTheScreen();
   });
 });
 
-test('failing to store the place does not interrupt playing', async () => {
+describe('a story left on its last scene', () => {
+  async function comeBackAfter(hours) {
+    await play();
+    await jumpTo(5);
+    await tap('Close');
+    await setAppState('background');
+    jest.setSystemTime(Date.now() + hours * 60 * 60 * 1000);
+    await setAppState('active');
+  }
+
+  test('is still there after 11 hours', async () => {
+    await comeBackAfter(11);
+
+    await tap('Trip, 5 scenes · at 5, Hotel');
+
+    expect(text('5 / 5')).toBeOnTheScreen();
+  });
+
+  test('starts afresh after 12', async () => {
+    await comeBackAfter(12);
+
+    await tap('Trip, 5 scenes');
+
+    expect(text('1 / 5')).toBeOnTheScreen();
+  });
+
+  test('still starts afresh when it is then reordered', async () => {
+    await comeBackAfter(12);
+    await tap('Trip, 5 scenes');
+
+    await tap('Edit Story');
+    await dropRow(4, 2);
+    await tap('Play');
+
+    expect(text('1 / 5')).toBeOnTheScreen();
+  });
+});
+
+test('failing to store the bookmark does not interrupt playing', async () => {
   const phone = await play();
   phone.storage.beforeWrite = refuse;
 

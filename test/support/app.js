@@ -24,12 +24,16 @@ const STEP_MS = 100;
 
 let phone;
 let app;
+let taps;
 
 // In steps, so that what one timer renders can start the next.
 export async function wait(ms = 0) {
   await act(() => jest.advanceTimersByTimeAsync(Math.min(ms, STEP_MS)));
   if (ms > STEP_MS) await wait(ms - STEP_MS);
 }
+
+// Typing counts as one, for the tap into the field.
+export const tapsSinceLaunch = () => taps;
 
 export const currentPhone = () => phone;
 
@@ -46,6 +50,7 @@ export async function launch({
   ...outline
 } = {}) {
   const { top, bottom, ...window } = display;
+  taps = 0;
   Dimensions.set({ window, screen: window });
   phone = createFakePhone({ camera, spareCopy, documents: documents ?? buildScrapbook(outline) });
   phone.storage.beforeRead = beforeRead;
@@ -63,6 +68,7 @@ export async function restart(changes) {
 }
 
 async function fire(element, event, data) {
+  if (['press', 'longPress', 'changeText'].includes(event)) taps += 1;
   await fireEvent(element, event, data);
   await wait();
 }
@@ -112,6 +118,7 @@ export async function answerAlert(label) {
   const { answer, confirmLabel, cancelLabel } = phone.alert;
   expect([confirmLabel, cancelLabel]).toContain(label);
   phone.alert = null;
+  taps += 1;
   await act(() => answer(label === confirmLabel));
   await wait(PAUSE_MS);
 }
