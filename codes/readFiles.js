@@ -70,3 +70,14 @@ export async function readFiles(picked, { onProgress, ...tools }) {
   }
   return { pages, failures };
 }
+
+export async function readAsText(files, picked) {
+  const bytes = picked.reduce((total, { size }) => total + size, 0);
+  if (bytes > IMPORT_LIMITS.fileBytes) throw new FileError('tooLarge');
+  const texts = await Promise.all(picked.map(({ uri }) => files.readText(uri)));
+  return texts.join('\n');
+}
+
+export function discardAll(files, picked) {
+  for (const { uri } of picked) files.discard(uri).catch(console.warn);
+}

@@ -1,6 +1,8 @@
 // Checks what `expo export` made of the phone app.
 const assert = require('node:assert/strict');
 const fs = require('node:fs');
+const notices = require('../assets/notices.json');
+const bundledPackages = require('./bundledPackages');
 
 const MAX_BYTECODE_BYTES = 7_000_000;
 // Four weights of Inter, and Ionicons.
@@ -25,3 +27,11 @@ for (const [platform, { bundle, assets }] of Object.entries(
     [],
   );
 }
+
+const credited = notices.flatMap(({ names }) => names);
+const uncredited = bundledPackages().filter(({ name }) => !credited.includes(name));
+assert.deepEqual(
+  uncredited.map(({ name }) => name),
+  [],
+  'Run `npm run notices` for these',
+);

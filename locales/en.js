@@ -1,7 +1,10 @@
 const number = new Intl.NumberFormat('en').format;
-const count = (value, noun) => `${number(value)} ${noun}${value === 1 ? '' : 's'}`;
+const count = (value, one, many = `${one}s`) => `${number(value)} ${value === 1 ? one : many}`;
 const codes = (value) => count(value, 'code');
 const scenes = (value) => count(value, 'scene');
+const categories = (value) => count(value, 'category', 'categories');
+const stories = (value) => count(value, 'story', 'stories');
+const HOW_TO_RESTORE = 'To restore it, copy this whole text and open Settings in Stubbook.';
 const megabytes = (bytes) => `${bytes / 1024 / 1024} MB`;
 const date = (moment) =>
   new Date(moment).toLocaleDateString(undefined, {
@@ -249,6 +252,85 @@ export const TEXT = {
     passwordNeeded: 'Needed, unless Security is None',
     hidden: 'Hidden network',
     copyPassword: 'Copy Password',
+  },
+
+  settings: {
+    title: 'Settings',
+    restoring: 'Restore a backup or story',
+    fromClipboard: { title: 'Restore from Clipboard', detail: 'Copy its text first' },
+    fromFiles: { title: 'From Files', detail: 'The same text, saved as a file' },
+    about: 'About',
+    privacy: {
+      title: 'What stays private',
+      detail:
+        'There is no account, network or tracking. Stills, pictures and files are read on this ' +
+        'phone and not kept. Nothing leaves unless you copy it.',
+    },
+    notices: 'Open-Source Notices',
+    libraries: (name, others) => (others > 0 ? `${name} and ${others} more` : name),
+    version: (version) => `Version ${version}`,
+  },
+
+  backup: {
+    onlyHere: 'Your codes live only on this phone',
+    never: 'No backup copied yet',
+    last: (moment) => `Last backup copied on ${date(moment)}`,
+    copy: 'Copy Backup',
+    explanation:
+      'A backup is one text. Paste it into a note, or send it to yourself. ' +
+      'Whoever has the text has your codes and passwords.',
+    headline: (moment, codeCount, storyCount) =>
+      `Stubbook backup of ${date(moment)}: ${codes(codeCount)}, ${stories(storyCount)}. ${HOW_TO_RESTORE}`,
+    partHeadline: (name, codeCount) =>
+      `Stubbook backup of “${name}”: ${codes(codeCount)}. ${HOW_TO_RESTORE}`,
+    storyHeadline: (name, codeCount) =>
+      `Stubbook story “${name}”: ${codes(codeCount)}. ${HOW_TO_RESTORE}`,
+    partsTitle: 'Copy a Category at a Time',
+    tooLarge: 'Your scrapbook is too large for the clipboard',
+    tooLargeHint: 'Copy one part, paste it somewhere safe, and come back for the next.',
+    part: (value, total) => `Part ${value} of ${total}`,
+    copyStory: 'Copy Story',
+    copyStoryHint: 'A text for a companion. Whoever has it has its codes and notes.',
+    storyTooLarge: 'This story is too large for the clipboard. Use Copy Backup in Settings.',
+  },
+
+  restore: {
+    title: 'Backup Found',
+    confirm: 'Restore',
+    found: { codes, categories, stories, scenes },
+    new: (value) => (value > 0 ? `${number(value)} new` : 'None new'),
+    replaced: (value) =>
+      value === 1
+        ? '1 code has been replaced here since, and stays as it is'
+        : `${codes(value)} have been replaced here since, and stay as they are`,
+    safe: 'Only what is new is added. Nothing is deleted or overwritten.',
+    nothingNew: 'Everything in this backup is already here.',
+    done: 'Backup restored',
+    noClipboard: "Couldn't read the clipboard — try again",
+    notText: "Couldn't read that file as text",
+    refused: 'Nothing Was Restored',
+    refusals: {
+      notABackup: {
+        message: 'No Stubbook backup found',
+        detail: 'Copy the whole text of a backup, and try again.',
+      },
+      cutShort: {
+        message: 'This backup is cut short',
+        detail: 'Copy all of it, from its first line to “STUBBOOK END”.',
+      },
+      damaged: {
+        message: 'This backup is damaged',
+        detail: 'Some of its text was changed or left out. Try another copy.',
+      },
+      newer: {
+        message: 'This backup is from a newer version',
+        detail: 'Update Stubbook, and try again.',
+      },
+      tooLarge: {
+        message: 'This backup is over 10 MB unpacked',
+        detail: 'Stubbook makes none that large.',
+      },
+    },
   },
 
   looks: {

@@ -81,7 +81,11 @@ export function HomeScreen() {
     },
   ];
   const header = (
-    <HomeHeader onSearch={goTo('/search')} onAdd={() => overlay.open(AddMenu, { moreChoices })} />
+    <HomeHeader
+      onSettings={goTo('/settings')}
+      onSearch={goTo('/search')}
+      onAdd={() => overlay.open(AddMenu, { moreChoices })}
+    />
   );
   const shortcuts = (
     <>

@@ -61,6 +61,7 @@ const SCHEMAS = {
     torchLastOn: v.boolean(),
     resumeSceneIds: v.optional(v.array(text)),
     storiesLeftAt: v.optional(v.record(text, moment)),
+    lastBackupAt: v.optional(moment),
     stagedKeys: v.optional(v.array(v.picklist(COLLECTIONS))),
     wasRestored: v.optional(v.boolean()),
     unreadableCount: v.optional(integer),

@@ -5,14 +5,15 @@ import { TEXT } from '../../locales/en';
 import { AppText } from '../basics/AppText';
 import { IconButton } from '../basics/IconButton';
 
-export function HomeHeader({ onSearch, onAdd }) {
+export function HomeHeader({ onSettings, onSearch, onAdd }) {
   const colors = useColors();
   return (
     <View style={styles.header}>
       {/* The name is already large, and any more would push the buttons off a small phone. */}
-      <AppText type="homeTitle" role="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
+      <AppText type="homeTitle" role="heading" maxFontSizeMultiplier={1} style={styles.title}>
         {TEXT.appName}
       </AppText>
+      <IconButton icon="settings-outline" label={TEXT.settings.title} onPress={onSettings} />
       <IconButton icon="search-outline" label={TEXT.home.search} onPress={onSearch} />
       <IconButton
         icon="add"

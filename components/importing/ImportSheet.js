@@ -5,6 +5,7 @@ import { ClosingContext } from '../../contexts/OverlayContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useAddingFlow } from '../../hooks/useAddingFlow';
 import { TEXT } from '../../locales/en';
+import { RestoreSheet } from '../backup/RestoreSheet';
 import { Button } from '../basics/Button';
 import { ButtonRow } from '../basics/ButtonRow';
 import { Sheet } from '../frame/Sheet';
@@ -33,6 +34,7 @@ export function ImportSheet({ source, destination, onChoose, open, onClose }) {
     const finds = findsOn(found.pages);
     const hasFailures = found.failures.length > 0;
     const needsALook = finds.length > 1 || hasFailures;
+    if (found.backupText) return open(RestoreSheet, { text: found.backupText });
     if (finds.length === 0 && hasFailures) return setFailures(found.failures);
     if (needsALook && takesOneCode) return open(ChooseCodeSheet, { ...found, onChoose: take });
 

@@ -1,8 +1,17 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { IMPORT_LIMITS } from '../../codes/importLimits';
-import { readFiles } from '../../codes/readFiles';
+import { discardAll, readAsText, readFiles } from '../../codes/readFiles';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useReader } from '../../hooks/useReader';
+import { holdsBackup } from '../../store/backup/backupText';
+
+// Files in which the reader recognised nothing may be a backup's text.
+async function findBackupText(files, picked, { failures }) {
+  const unknown = failures.filter(({ reason }) => reason === 'unknownKind');
+  if (unknown.length < picked.length) return null;
+  const text = await readAsText(files, picked).catch(() => '');
+  return holdsBackup(text) ? text : null;
+}
 
 // Opens the system's picker, and reads what is picked until that is done or `isCancelled`. Returns
 // the progress. `onDone` gets what `readFiles` found, which is nothing at all if nothing is picked.
@@ -22,9 +31,10 @@ export function useImport(source, { isCancelled, onDone }) {
       try {
         if (picked.length > IMPORT_LIMITS.files)
           return { pages: [], failures: [{ reason: 'tooManyFiles' }] };
-        return await readFiles(picked, { files, reader, signal, onProgress: setProgress });
+        const found = await readFiles(picked, { files, reader, signal, onProgress: setProgress });
+        return { ...found, backupText: await findBackupText(files, picked, found) };
       } finally {
-        for (const { uri } of picked) files.discard(uri).catch(console.warn);
+        discardAll(files, picked);
       }
     }
 

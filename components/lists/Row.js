@@ -36,6 +36,21 @@ export function Row({
   );
 }
 
+// A row that only tells something.
+export function StaticRow({ title, detail, leading }) {
+  return (
+    <View accessible style={[styles.row, styles.roomy]}>
+      {leading}
+      <View style={styles.lines}>
+        <AppText>{title}</AppText>
+        <AppText type="detail" color="quiet">
+          {detail}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
     flexGrow: 1,
@@ -46,6 +61,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.parts,
     paddingVertical: 5,
   },
+  roomy: { alignItems: 'flex-start', paddingVertical: SPACE.parts },
   twoLines: { minHeight: HEIGHT.twoLineRow },
   lines: { flex: 1 },
 });

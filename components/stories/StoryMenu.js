@@ -1,9 +1,11 @@
 import { TEXT } from '../../locales/en';
+import { useBackupActions } from '../backup/useBackupActions';
 import { MenuSheet } from '../frame/MenuSheet';
 import { useStoryActions } from './useStoryActions';
 
 export function StoryMenu({ story, open, onClose }) {
   const actions = useStoryActions(open);
+  const { copyStory } = useBackupActions(open);
 
   const choices = [
     { title: TEXT.actions.rename, icon: 'create-outline', onPress: () => actions.rename(story) },
@@ -12,6 +14,12 @@ export function StoryMenu({ story, open, onClose }) {
       detail: TEXT.stories.duplicateHint,
       icon: 'duplicate-outline',
       onPress: () => actions.duplicate(story),
+    },
+    {
+      title: TEXT.backup.copyStory,
+      detail: TEXT.backup.copyStoryHint,
+      icon: 'copy-outline',
+      onPress: () => copyStory(story),
     },
     {
       title: TEXT.actions.delete,

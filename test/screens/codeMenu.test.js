@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { LIGHT } from '../../constants/colors';
+import { findCode } from '../../store/selectors';
 import {
   answerAlert,
   button,
@@ -15,6 +16,7 @@ import {
 import { bringIn, picture, qr } from '../support/importing';
 import { editListOrder } from '../support/lists';
 import { readShownCode } from '../support/shownCode';
+import { onDisk } from '../support/store';
 
 const SCRAPBOOK = {
   categories: { Cards: ['Gym', 'Shop', 'Zoo'], Travel: [{ title: 'Bus', note: 'PIN 4821' }] },
@@ -89,7 +91,7 @@ describe('in the viewer', () => {
     await tap('Replace');
 
     expect(await readShownCode()).toBe('new card');
-    expect(phone.storage.stored('codes')[1]).toMatchObject({ id: 'Shop', payload: 'new card' });
+    expect(findCode(onDisk(phone.storage), 'Shop').payload).toBe('new card');
   });
 
   test('a code that cannot be saved replaces nothing', async () => {

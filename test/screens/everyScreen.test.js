@@ -23,6 +23,8 @@ describe.each([
   '/quick-scan',
   '/generate',
   '/search',
+  '/settings',
+  '/notices',
   '/edit-categories',
   '/edit-stories',
   '/category/Cards',

@@ -64,7 +64,7 @@ test('a guest Wi-Fi code is made with a form', async () => {
 
   await tap('Add');
   await tap('Type & Generate');
-  await tap('Wi-Fi', 'radio');
+  await tap(/Wi-Fi/, 'radio');
   await type('Network name', 'Guests');
   await type('Password', 'a;b');
   await tap('Save');
@@ -156,9 +156,9 @@ test("last month's trip is duplicated, and a code swapped in the copy only", asy
 
   expect(button('Rename Porto copy')).toBeOnTheScreen();
   expect(phone.storage.stored('scenes')).toMatchObject([
-    { storyId: 'Porto', codeId: 'Old train', note: 'Platform 5' },
+    { storyId: 'Porto', codeId: 'Old-train', note: 'Platform 5' },
     { storyId: 'Porto', codeId: 'Hotel' },
-    { codeId: 'New train', note: 'Platform 5', sortIndex: 0 },
+    { codeId: 'New-train', note: 'Platform 5', sortIndex: 0 },
     { codeId: 'Hotel', sortIndex: 1 },
   ]);
 });

@@ -179,7 +179,7 @@ test('thirteen digits with a wrong check digit get a hint that does not stop the
 
 test('an open, hidden Wi-Fi network needs no password', async () => {
   await launch({ route: '/generate' });
-  await tap('Wi-Fi', 'radio');
+  await tap(/Wi-Fi/, 'radio');
 
   await type('Network name', 'Café; 2');
   await tap('None', 'radio');

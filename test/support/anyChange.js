@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { buildScrapbook } from '../../dev/samples/buildScrapbook';
 import * as appStateChanges from '../../store/changes/appState';
+import * as backupChanges from '../../store/changes/backups';
 import * as categoryChanges from '../../store/changes/categories';
 import * as codeChanges from '../../store/changes/codes';
 import * as orderChanges from '../../store/changes/reorder';
@@ -10,6 +11,7 @@ import { COLLECTIONS } from '../../store/records';
 
 const CHANGES = {
   ...appStateChanges,
+  ...backupChanges,
   ...categoryChanges,
   ...codeChanges,
   ...orderChanges,
@@ -46,6 +48,8 @@ export function planChange({ change, newId, name, first, second, flag }, scrapbo
 
   const plans = {
     dismissRecovery: {},
+    noteBackup: {},
+    restoreBackups: { details: { backups: [STARTING_SCRAPBOOK] } },
     rememberTorch: { details: { torchLastOn: flag } },
     bookmarkScene: { details: scene },
     restyleCategory: edit(category, { color: 'teal', icon: 'train' }),
