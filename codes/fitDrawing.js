@@ -1,3 +1,4 @@
+export const THINNEST_RELIABLE_POINTS = 1;
 const TURN_BELOW_POINTS = 1.5;
 const SMALL_SHARE = 0.6;
 

@@ -21,6 +21,9 @@ function paragraphsOf(text) {
     .filter((paragraph) => /\w/.test(paragraph));
 }
 
+// Some packages name their licence without including it.
+const MIT_TERMS = read('node_modules/react/LICENSE').replace(/^.*(?=Permission is hereby)/s, '');
+
 function noticeOf({ folder, name, license, author }) {
   const files = fs.readdirSync(folder).filter((file) => NOTICE_FILE.test(file));
   const holder = (author?.name ?? author ?? `the authors of ${name}`).replace(/\s*[<(].*/, '');
@@ -28,7 +31,9 @@ function noticeOf({ folder, name, license, author }) {
   return {
     name,
     licence: license,
-    text: text || `Copyright ${holder}. Used under the ${license} licence.`,
+    text:
+      text ||
+      `Copyright ${holder}. Used under the ${license} licence.\n\n${license === 'MIT' ? MIT_TERMS : ''}`,
   };
 }
 
@@ -45,7 +50,8 @@ for (const { name, licence, text } of [...bundledPackages().map(noticeOf), zxing
   const paragraphs = paragraphsOf(text);
   const key = paragraphs.join('\n');
   if (!byText.has(key)) byText.set(key, { names: [], licence, paragraphs });
-  byText.get(key).names.push(name);
+  const { names } = byText.get(key);
+  if (!names.includes(name)) names.push(name);
 }
 
 fs.writeFileSync('assets/notices.json', `${JSON.stringify([...byText.values()], null, 1)}\n`);

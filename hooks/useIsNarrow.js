@@ -3,7 +3,7 @@ import { useFontScale } from './useFontScale';
 
 const NARROW = 360;
 
-// Whether a row that has buttons on both sides has no room for a thumbnail as well.
+// Whether a small screen or large text leaves a crowded row no room for extras.
 export function useIsNarrow() {
   return useWindowDimensions().width / useFontScale() < NARROW;
 }

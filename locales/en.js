@@ -127,7 +127,7 @@ export const TEXT = {
     add: 'Add',
     quickScanHint: 'Read a code and copy its text',
     scanHint: 'Keep a ticket or card with the camera',
-    picturesHint: 'Screenshots and photos, many at once',
+    picturesHint: 'Screenshots, many at once',
     filesHint: 'PDF tickets and Wallet passes',
     generateHint: 'Turn text into a QR code or barcode',
     categoryHint: 'A place to file codes',
@@ -258,7 +258,7 @@ export const TEXT = {
     title: 'Settings',
     restoring: 'Restore a backup or story',
     fromClipboard: { title: 'Restore from Clipboard', detail: 'Copy its text first' },
-    fromFiles: { title: 'From Files', detail: 'The same text, saved as a file' },
+    fromFiles: { title: 'From Files', detail: 'The same text, as a file' },
     about: 'About',
     privacy: {
       title: 'What stays private',
@@ -336,7 +336,7 @@ export const TEXT = {
   looks: {
     color: 'Colour',
     icon: 'Icon',
-    hint: 'Tap a category to change its colour and icon.',
+    hint: 'Tap a category for its colour and icon.',
     colored: (color) => `${color} in lists and on Home`,
     tints: {
       blue: 'Blue',

@@ -115,13 +115,9 @@ function Review({ pages, failures }) {
 
   const footer = (
     <>
-      <View style={styles.columns}>
-        <View style={styles.column}>
-          <CategoryFields control={form.control} overlay={overlay} />
-        </View>
-        <View style={styles.column}>
-          <StoryFields control={form.control} overlay={overlay} />
-        </View>
+      <View style={styles.fields}>
+        <CategoryFields control={form.control} overlay={overlay} fieldStyle={styles.field} />
+        <StoryFields control={form.control} overlay={overlay} fieldStyle={styles.field} />
       </View>
       <Button
         title={TEXT.review.save(tickedCount)}
@@ -145,6 +141,6 @@ function Review({ pages, failures }) {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: SPACE.tight },
-  column: { flex: 1, gap: SPACE.tight },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
+  field: { flexGrow: 1, width: '45%' },
 });

@@ -58,7 +58,7 @@ export function StoryEditorScreen() {
     },
     { title: TEXT.stories.play, icon: 'play', onPress: () => router.dismissTo(`/story/${id}`) },
   ];
-  const footer = (
+  const footer = (deletion.undoable || scenes.length > 0) && (
     <>
       {deletion.undoable && <UndoBar title={deletion.undoable.title} onUndo={deletion.undo} />}
       {scenes.length > 0 && <ButtonRow buttons={buttons} />}

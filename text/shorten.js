@@ -39,7 +39,10 @@ export function shortenMiddle(text, { lines, lineWidthInEms }) {
 
   const keeping = (count) => {
     const endLength = Math.min(LONGEST_ENDING, Math.ceil(count / 2));
-    return [...characters.slice(0, count - endLength), '…', ...characters.slice(-endLength)];
+    // The ending starts at a word, where it has more than one.
+    const space = characters.indexOf(' ', characters.length - endLength - 1);
+    const ending = characters.slice(space < 0 ? -endLength : space);
+    return [...characters.slice(0, Math.max(0, count - ending.length)), '…', ...ending];
   };
   let count = Math.min(characters.length - 1, Math.ceil(2 * lines * lineWidthInEms));
   while (count > 1 && countLines(keeping(count), lineWidthInEms) > lines) count -= 1;

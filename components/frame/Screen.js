@@ -33,6 +33,8 @@ export function Screen({
   const isBelowStatusBar = isModal && Platform.OS === 'ios';
   const paddingTop = isBelowStatusBar ? 0 : insets.top;
   const toastBottom = SPACE.parts + (footer ? 0 : insets.bottom);
+  // A list passes under its footer.
+  const footerEdge = !scrolls && !palette && { borderTopWidth: 1, borderColor: colors.border };
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.page }]}>
@@ -52,7 +54,7 @@ export function Screen({
                 {!isCovered && !showsCode && <Toast style={{ bottom: toastBottom }} />}
               </View>
               {footer && (
-                <View style={[styles.footer, { marginBottom: insets.bottom }]}>
+                <View style={[styles.footer, footerEdge, { marginBottom: insets.bottom }]}>
                   {footer}
                   {!isCovered && showsCode && <Toast style={styles.overFooter} />}
                 </View>

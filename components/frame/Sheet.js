@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   block: { gap: SPACE.parts, paddingHorizontal: SPACE.screen, paddingBottom: SPACE.screen },
   footer: { gap: SPACE.tight, paddingTop: 4 },
-  toast: { top: SPACE.tight },
+  toast: { top: SPACE.tight, alignItems: 'flex-end' },
 });

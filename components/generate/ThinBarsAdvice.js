@@ -1,8 +1,7 @@
+import { THINNEST_RELIABLE_POINTS } from '../../codes/fitDrawing';
 import { TEXT } from '../../locales/en';
 import { Notice } from '../basics/Notice';
 import { useFullScreenFit } from '../viewer/useFullScreenFit';
-
-const THINNEST_RELIABLE_POINTS = 1;
 
 // Suggests QR when this phone would show the bars too thin, even turned and on the whole screen.
 export function ThinBarsAdvice({ drawing, onUseQr }) {

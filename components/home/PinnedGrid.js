@@ -5,7 +5,7 @@ import { meaningOf } from '../../codes/meaning/meaningOf';
 import { RADIUS, SPACE } from '../../constants/sizes';
 import { useColors } from '../../contexts/PaletteContext';
 import { useScrapbook } from '../../contexts/ScrapbookContext';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { TEXT } from '../../locales/en';
 import { pinnedCodes } from '../../store/selectors';
 import { FittedText } from '../basics/FittedText';
@@ -17,12 +17,11 @@ import { formatIcon, kindIcon } from '../codes/icons';
 import { SectionHeading } from '../lists/SectionHeading';
 
 const SHOWN_AT_FIRST = 9;
-const LARGE_TEXT = 1.3;
 
 export function PinnedGrid({ open }) {
   const codes = useScrapbook(pinnedCodes);
   const [showsAll, setShowsAll] = useState(false);
-  const width = useFontScale() > LARGE_TEXT ? '50%' : '33.33%';
+  const width = useIsNarrow() ? '50%' : '33.33%';
   if (codes.length === 0) return null;
 
   const button = codes.length > SHOWN_AT_FIRST && {
@@ -72,7 +71,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'space-between',
     gap: 4,
-    minHeight: 86,
+    minHeight: 82,
     padding: 10,
     borderRadius: RADIUS.button,
   },

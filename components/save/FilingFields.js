@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { useScrapbook } from '../../contexts/ScrapbookContext';
 import { TEXT } from '../../locales/en';
 import { allCategories, allStories } from '../../store/selectors';
@@ -11,7 +12,7 @@ import { NEW, NO_STORY } from './useFiling';
 const CATEGORY_NAME = { ...NAME_FIELD, name: 'categoryName', label: TEXT.save.newCategory };
 const STORY_NAME = { ...NAME_FIELD, name: 'storyName', label: TEXT.save.newStory };
 
-export function CategoryFields({ control, overlay }) {
+export function CategoryFields({ control, overlay, fieldStyle }) {
   const categories = useScrapbook(allCategories);
   const isNew = useWatch({ control, name: 'categoryId' }) === NEW;
   // Saving the first category must not make a picker appear as the form slides away.
@@ -20,28 +21,32 @@ export function CategoryFields({ control, overlay }) {
   return (
     <>
       {hasChoice && (
-        <PickerField
-          control={control}
-          name="categoryId"
-          label={TEXT.save.category}
-          options={[...categories, { id: NEW, name: TEXT.save.newCategoryChoice }]}
-          overlay={overlay}
-        />
+        <View style={fieldStyle}>
+          <PickerField
+            control={control}
+            name="categoryId"
+            label={TEXT.save.category}
+            options={[...categories, { id: NEW, name: TEXT.save.newCategoryChoice }]}
+            overlay={overlay}
+          />
+        </View>
       )}
       {isNew && (
-        <FormField
-          control={control}
-          field={CATEGORY_NAME}
-          placeholder={TEXT.categories.placeholder}
-          autoFocus={hasChoice && !overlay.isOpen}
-          selectTextOnFocus
-        />
+        <View style={fieldStyle}>
+          <FormField
+            control={control}
+            field={CATEGORY_NAME}
+            placeholder={TEXT.categories.placeholder}
+            autoFocus={hasChoice && !overlay.isOpen}
+            selectTextOnFocus
+          />
+        </View>
       )}
     </>
   );
 }
 
-export function StoryFields({ control, overlay }) {
+export function StoryFields({ control, overlay, fieldStyle }) {
   const stories = useScrapbook(allStories);
   const isNew = useWatch({ control, name: 'storyId' }) === NEW;
   const options = [
@@ -52,20 +57,24 @@ export function StoryFields({ control, overlay }) {
 
   return (
     <>
-      <PickerField
-        control={control}
-        name="storyId"
-        label={TEXT.save.story}
-        options={options}
-        overlay={overlay}
-      />
-      {isNew && (
-        <FormField
+      <View style={fieldStyle}>
+        <PickerField
           control={control}
-          field={STORY_NAME}
-          placeholder={TEXT.stories.placeholder}
-          autoFocus={!overlay.isOpen}
+          name="storyId"
+          label={TEXT.save.story}
+          options={options}
+          overlay={overlay}
         />
+      </View>
+      {isNew && (
+        <View style={fieldStyle}>
+          <FormField
+            control={control}
+            field={STORY_NAME}
+            placeholder={TEXT.stories.placeholder}
+            autoFocus={!overlay.isOpen}
+          />
+        </View>
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { THINNEST_RELIABLE_POINTS } from '../../codes/fitDrawing';
 import { SPACE } from '../../constants/sizes';
 import { useFontScale } from '../../hooks/useFontScale';
 import { TEXT } from '../../locales/en';
@@ -43,7 +44,17 @@ export const CodePage = memo(function CodePage({ page, redraw, size, display, on
   const title = titleSpace(fontScale);
   const isSmall = display === 'small';
   const fit = drawing && fitOnPage(drawing, size, { pixelRatio, fontScale, isSmall });
+  const isThin =
+    fit?.moduleSize < THINNEST_RELIABLE_POINTS && fullScreenFit?.moduleSize > fit.moduleSize;
   const showFullScreen = () => onDisplayChange('fullScreen');
+  const fullScreenButton = (
+    <Button
+      kind="tinted"
+      icon="expand-outline"
+      title={TEXT.code.fullScreen}
+      onPress={showFullScreen}
+    />
+  );
 
   return (
     <>
@@ -69,26 +80,19 @@ export const CodePage = memo(function CodePage({ page, redraw, size, display, on
       )}
       {status !== 'waiting' && (
         <ScrollWithCue contentContainerStyle={styles.below}>
-          {!fit && fullScreenFit && <NeedsFullScreen onPress={showFullScreen} />}
+          {!fit && fullScreenFit && <Notice kind="info" message={TEXT.code.needsFullScreen} />}
+          {!fit && fullScreenFit && fullScreenButton}
           {!fit && !fullScreenFit ? (
             <CantRedraw code={code} note={note} isTooLarge={status === 'drawn'} />
           ) : (
             <UnderCode code={code} note={note} />
           )}
+          {isThin && fullScreenButton}
         </ScrollWithCue>
       )}
     </>
   );
 });
-
-function NeedsFullScreen({ onPress }) {
-  return (
-    <>
-      <Notice kind="info" message={TEXT.code.needsFullScreen} />
-      <Button icon="expand-outline" title={TEXT.code.fullScreen} onPress={onPress} />
-    </>
-  );
-}
 
 function CantRedraw({ code, note, isTooLarge }) {
   const detail = isTooLarge ? TEXT.code.tooLargeForScreen : TEXT.code.useOriginal;

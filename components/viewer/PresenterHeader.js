@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { TEXT } from '../../locales/en';
 import { AppText } from '../basics/AppText';
 import { Button } from '../basics/Button';
@@ -6,6 +7,8 @@ import { IconButton } from '../basics/IconButton';
 import { CodeDetailsSheet } from '../codes/CodeDetailsSheet';
 import { BackButton } from '../frame/BackButton';
 import { HeaderBar } from '../frame/Header';
+
+const LARGE_TEXT = 1.3;
 
 export function detailsAction(code, overlay) {
   return {
@@ -20,9 +23,9 @@ export function PresenterHeader({ caption, captionButton, actions }) {
   return (
     <HeaderBar>
       <BackButton closes />
-      <View style={styles.caption}>
+      <View style={[styles.caption, captionButton && styles.awayFromClose]}>
         {captionButton ? (
-          <Button kind="plain" {...captionButton} />
+          <CaptionButton {...captionButton} />
         ) : (
           <AppText type="heading" color="quiet" numberOfLines={1}>
             {caption}
@@ -36,6 +39,13 @@ export function PresenterHeader({ caption, captionButton, actions }) {
   );
 }
 
+function CaptionButton({ icon, title, onPress }) {
+  if (useFontScale() > LARGE_TEXT)
+    return <IconButton icon={icon} color="accent" label={title} onPress={onPress} />;
+  return <Button kind="plain" icon={icon} title={title} onPress={onPress} />;
+}
+
 const styles = StyleSheet.create({
-  caption: { flex: 1, flexDirection: 'row', justifyContent: 'center', overflow: 'hidden' },
+  caption: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  awayFromClose: { justifyContent: 'center' },
 });

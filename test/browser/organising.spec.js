@@ -13,7 +13,7 @@ async function dragRow(page, name, onto) {
 }
 
 function expectOrder(page, titles) {
-  const rows = page.getByRole('button', { name: /^Scene \d|, QR$/ });
+  const rows = page.getByRole('button', { name: /^Scene \d/ }).or(page.getByRole('checkbox'));
   return expect(rows).toContainText(titles);
 }
 

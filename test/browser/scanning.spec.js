@@ -1,8 +1,19 @@
 import { expect } from '@playwright/test';
-import bwipjs from 'bwip-js/node';
+import { contentOf, toByteString } from '../../codes/content';
 import { formatLabel, SAVABLE_FORMATS } from '../../codes/formats';
+import { railTicket } from '../../dev/samples/railTicket';
 import { SAMPLE_CODES } from '../../dev/samples/sampleCodes';
-import { button, holdUpSample, open, readScreen, tap, test } from './preview';
+import { readPicture } from '../support/readBack';
+import {
+  button,
+  holdUpSample,
+  open,
+  pickFiles,
+  printPicture,
+  readScreen,
+  tap,
+  test,
+} from './preview';
 
 const sampleOf = (format) => SAMPLE_CODES.find((code) => code.format === format);
 
@@ -14,16 +25,6 @@ async function scanAndSave(page, code) {
   await button(page, 'Details').waitFor();
 }
 
-async function pictureOf(text) {
-  const buffer = await bwipjs.toBuffer({
-    bcid: 'qrcode',
-    text,
-    padding: 8,
-    backgroundcolor: 'FFF',
-  });
-  return { name: 'ticket.png', mimeType: 'image/png', buffer };
-}
-
 for (const format of SAVABLE_FORMATS) {
   test(`a scanned ${format} is shown as the same code`, async ({ page }) => {
     await scanAndSave(page, sampleOf(format));
@@ -32,12 +33,28 @@ for (const format of SAVABLE_FORMATS) {
   });
 }
 
+for (const phone of ['Android', 'iPhone']) {
+  test(`a rail ticket that an ${phone} scans is shown with its very bytes`, async ({ page }) => {
+    await open(page, '/scan');
+    await tap(page, 'Hold up a sample code');
+    await page.getByLabel('Reads like').selectOption({ label: phone });
+
+    await tap(page, 'Rail ticket');
+    if (phone === 'iPhone') await tap(page, 'Take a Closer Look');
+    await tap(page, 'Save');
+    await page.getByRole('img', { name: 'Rail ticket, Aztec code' }).waitFor();
+
+    const { bytes } = await readPicture(await page.screenshot());
+    expect(toByteString(bytes)).toBe(contentOf(railTicket()).bytes);
+  });
+}
+
 test('a saved code survives a reload', async ({ page }) => {
   await scanAndSave(page, sampleOf('qr'));
 
   await page.goto('/');
   await tap(page, 'My codes, 1 code');
-  await tap(page, 'Harbour Guest, QR');
+  await tap(page, 'Harbour Guest, Wi-Fi · QR');
 
   await expect.poll(() => readScreen(page)).toBe(sampleOf('qr').payload);
 });
@@ -53,10 +70,8 @@ test('Quick Scan puts the text on the clipboard', async ({ page }) => {
 
 test('a code is read from a picture', async ({ page }) => {
   await open(page, '/scan');
-  const chooser = page.waitForEvent('filechooser');
 
-  await tap(page, 'Scan from a picture');
-  await (await chooser).setFiles(await pictureOf('from a screenshot'));
+  await pickFiles(page, 'Scan from a picture', await printPicture({ text: 'from a screenshot' }));
 
   await expect(page.getByLabel('Title')).toHaveValue('from a screenshot');
 });
@@ -64,7 +79,7 @@ test('a code is read from a picture', async ({ page }) => {
 test("the preview's camera reads an image of one's own", async ({ page }) => {
   await open(page, '/scan');
 
-  await page.getByLabel('Your own image').setInputFiles(await pictureOf('my own'));
+  await page.getByLabel('Your own image').setInputFiles(await printPicture({ text: 'my own' }));
 
   await expect(page.getByLabel('Title')).toHaveValue('my own');
 });

@@ -1,5 +1,15 @@
 import { expect } from '@playwright/test';
-import { button, centreOf, drag, open, readScreen, tap, test } from './preview';
+import {
+  button,
+  centreOf,
+  drag,
+  flick,
+  holdUpSample,
+  open,
+  readScreen,
+  tap,
+  test,
+} from './preview';
 
 const LONG_BAR_CODE = { format: 'code128', payload: 'MEMBER-abcdefghij-0123456789' };
 const QR = { format: 'qr', payload: 'https://example.org/tickets/8F3K-22QD' };
@@ -67,6 +77,89 @@ test('a sheet closes when its handle is pulled down', async ({ page }) => {
   await drag(page, top, { x: top.x, y: top.y + 150 });
 
   await expect(button(page, 'New Story')).toBeHidden();
+});
+
+test('a sheet closes on a short flick', async ({ page }) => {
+  await open(page, '/');
+  await tap(page, 'Add');
+  const top = await centreOf(page.getByRole('heading', { name: 'Add' }));
+
+  await flick(page, top, { x: top.x, y: top.y + 70 });
+
+  await expect(button(page, 'New Story')).toBeHidden();
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 }, deviceScaleFactor: 2 });
+
+  const TICKETS = ['Anna', 'Luca'].map(
+    (name) => `National Tile Museum, timed entry on Saturday, for ${name}`,
+  );
+  const MUSEUM = {
+    categories: { Travel: TICKETS.map((title) => ({ title, pinned: true })) },
+    stories: { Trip: TICKETS.map((title) => [title, 'A note']) },
+  };
+
+  for (const route of ['/', '/story/Trip', '/story/Trip/edit']) {
+    test(`the ends of two long titles show on ${route}`, async ({ page }) => {
+      await open(page, route, MUSEUM);
+
+      for (const name of ['Anna', 'Luca']) {
+        const title = page.getByText(new RegExp(`….*${name}$`)).last();
+        await expect(title).toBeInViewport();
+        const overflows = (node) =>
+          node.scrollWidth > node.clientWidth || node.scrollHeight > node.clientHeight + 2;
+        expect(await title.evaluate(overflows)).toBe(false);
+      }
+    });
+  }
+
+  test('a toast stays clear of the code', async ({ page }) => {
+    await open(page, '/code/Card', {
+      categories: { Cards: [{ title: 'Card', format: 'code128', payload: 'a'.repeat(27) }] },
+    });
+
+    await tap(page, 'More');
+    await tap(page, 'Pin');
+
+    const toast = await page.getByText('Pinned to Home').locator('..').boundingBox();
+    const code = await page.getByRole('img', { name: 'Card' }).boundingBox();
+    expect(toast.y).toBeGreaterThanOrEqual(code.y + code.height);
+  });
+
+  test('a long note says that there is more to scroll', async ({ page }) => {
+    await open(page, '/code/Card', {
+      categories: { Cards: [{ title: 'Card', ...QR, note: 'Turn left. '.repeat(18) }] },
+    });
+
+    await expect(page.getByText('Scroll for more')).toBeVisible();
+  });
+
+  test('Save shows the title and category without scrolling', async ({ page }) => {
+    await open(page, '/scan', MUSEUM);
+
+    await holdUpSample(page, 'PDF417');
+    await page.getByText(/^Checked/).waitFor();
+
+    await expect(page.getByLabel('Title')).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('combobox', { name: 'Category' })).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a focused field stays in view when the keyboard takes its room', async ({ page }) => {
+    await open(page, '/generate');
+    await page.getByRole('radio', { name: 'Wi-Fi' }).click();
+    await page.getByLabel('Password').focus();
+
+    await page.setViewportSize({ width: 320, height: 310 });
+
+    await expect(page.getByLabel('Password')).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test('the header clears the notch', async ({ page }) => {
+  await open(page, '/settings');
+
+  expect((await button(page, 'Back').boundingBox()).y).toBeGreaterThanOrEqual(47);
 });
 
 test.describe('with large text on a small phone', () => {
