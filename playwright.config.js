@@ -10,6 +10,7 @@ module.exports = defineConfig({
   projects: [
     { name: 'tests', testDir: 'test/browser' },
     { name: 'screenshots', testDir: 'dev', testMatch: 'screenshots.js' },
+    { name: 'bench', testDir: 'dev/bench', testMatch: '*.browser.js' },
   ],
   fullyParallel: true,
   workers: 2,

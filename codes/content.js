@@ -58,10 +58,10 @@ export function isSameCode(one, other) {
   return Boolean(other) && codeKey(one) === codeKey(other);
 }
 
-// Whatever their formats and markers.
-export function holdSameBytes(one, other) {
-  const [mine, theirs] = [contentOf(one), contentOf(other)];
-  return Boolean(mine && theirs) && mine.bytes === theirs.bytes && mine.addOn === theirs.addOn;
+// Equal for two codes with the same bytes, whatever their formats and markers. Null if they are lost.
+export function bytesKey(code) {
+  const content = contentOf(code);
+  return content && content.bytes + (content.addOn ?? '');
 }
 
 // A code whose content is known. It gets an `original` only where its text would not give that back.

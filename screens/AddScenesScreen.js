@@ -31,6 +31,14 @@ export function AddScenesScreen() {
   const saving = useSaving();
   useLeaveGuard(codeIds.length > 0, saving);
 
+  // The picks are spent once they have been added, also if that was along with a new code.
+  const scenes = scenesIn(scrapbook, storyId);
+  const [sceneCount, setSceneCount] = useState(scenes.length);
+  if (sceneCount !== scenes.length) {
+    setSceneCount(scenes.length);
+    setCodeIds([]);
+  }
+
   const story = findStory(scrapbook, storyId);
   if (!story) return <GoHome />;
 
@@ -61,7 +69,7 @@ export function AddScenesScreen() {
     if (await saving.run(() => save(addScenes, { story, codeIds }))) router.back();
   }
 
-  const inStory = new Set(scenesIn(scrapbook, storyId).map((scene) => scene.codeId));
+  const inStory = new Set(scenes.map((scene) => scene.codeId));
 
   function renderRow(code) {
     const number = codeIds.indexOf(code.id) + 1;

@@ -1,22 +1,25 @@
-import { byId } from './lists';
 import weakMemoize from '@emotion/weak-memoize';
+import { bytesKey } from '../codes/content';
+import { byId } from './lists';
 
 // Each selector returns the same object until its collection changes, so screens can subscribe.
 const NONE = [];
 
-function groupBy(field) {
+function groupBy(keyOf) {
   return weakMemoize((records) => {
     const groups = new Map();
     for (const record of records) {
-      if (!groups.has(record[field])) groups.set(record[field], []);
-      groups.get(record[field]).push(record);
+      const key = keyOf(record);
+      if (!groups.has(key)) groups.set(key, []);
+      groups.get(key).push(record);
     }
     return groups;
   });
 }
 
-const byCategory = groupBy('categoryId');
-const byStory = groupBy('storyId');
+const byCategory = groupBy((code) => code.categoryId);
+const byStory = groupBy((scene) => scene.storyId);
+const byBytes = groupBy(bytesKey);
 // "Ticket 2" comes before "Ticket 10".
 const titleOrder = new Intl.Collator(undefined, { numeric: true });
 const pinnedByTitle = weakMemoize((codes) =>
@@ -35,6 +38,11 @@ export const findStory = ({ stories }, id) => byId(stories).get(id);
 export const codesIn = ({ codes }, categoryId) => byCategory(codes).get(categoryId) ?? NONE;
 export const scenesIn = ({ scenes }, storyId) => byStory(scenes).get(storyId) ?? NONE;
 export const pinnedCodes = ({ codes }) => pinnedByTitle(codes);
+
+export function codesWithSameBytes({ codes }, code) {
+  const key = bytesKey(code);
+  return (key && byBytes(codes).get(key)) || NONE;
+}
 
 export function countScenesOf({ scenes }, codes) {
   const wanted = byId(codes);

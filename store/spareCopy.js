@@ -1,5 +1,6 @@
 import { parseJson, readAppState, readRecords } from './parseDocuments';
-import { COLLECTIONS } from './records';
+import { COLLECTIONS, DOCUMENTS } from './records';
+import { documentText } from './writer';
 
 // A second copy of the scrapbook, in a file of its own, for when storage loses the first.
 export function createSpareCopy(file) {
@@ -19,7 +20,9 @@ export function createSpareCopy(file) {
     // A change to the app's state alone, which every swipe makes, is not worth a new copy.
     async refresh(scrapbook) {
       if (COLLECTIONS.every((key) => scrapbook[key] === copied[key])) return;
-      await file.write(JSON.stringify(scrapbook));
+      // The writer has made most of these texts already.
+      const members = DOCUMENTS.map((key) => `"${key}":${documentText(scrapbook[key])}`);
+      await file.write(`{${members.join()}}`);
       copied = scrapbook;
     },
   };

@@ -11,7 +11,7 @@ export function toOneLine(text) {
 }
 
 // Upper case, because it spells ß and the two Greek sigmas only one way.
-export const comparableName = (name) => toOneLine(name).toUpperCase().normalize('NFC');
+const comparableName = (name) => toOneLine(name).toUpperCase().normalize('NFC');
 
 export function findByName(records, name) {
   const wanted = comparableName(name);

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-// One line of news about what is on screen, quieter than a `Notice`. The child is a button.
+// A remark on what is on screen, quieter than a `Notice`. The child is a button.
 export function StatusLine({ icon, color = 'quiet', text, children }) {
   return (
     <View style={styles.line}>

@@ -1,5 +1,5 @@
 import { meaningOf } from '../../codes/meaning/meaningOf';
-import { isBinary } from '../../codes/payload';
+import { describeData } from '../../codes/meaning/shownText';
 import { useCopy } from '../../hooks/useCopy';
 import { TEXT } from '../../locales/en';
 import { Button } from '../basics/Button';
@@ -9,7 +9,7 @@ import { ButtonRow } from '../basics/ButtonRow';
 export function CopyButtons({ code }) {
   const { copyCode, copySecret } = useCopy();
   const { password } = meaningOf(code);
-  if (isBinary(code)) return null;
+  if (describeData(code)) return null;
 
   const copyText = {
     title: TEXT.actions.copy,

@@ -24,6 +24,7 @@ export function WifiFields({ wifi, error, onChange }) {
       />
       {wifi.security !== NO_SECURITY && (
         <VerbatimField
+          isAsciiOnly
           label={TEXT.wifi.password}
           placeholder={TEXT.wifi.passwordNeeded}
           value={wifi.password}

@@ -2,13 +2,13 @@ import { use, useState } from 'react';
 import { whyUnsavable } from '../../codes/payload';
 import { findsOn } from '../../codes/readFiles';
 import { ClosingContext } from '../../contexts/OverlayContext';
-import { useToast } from '../../contexts/ToastContext';
 import { useAddingFlow } from '../../hooks/useAddingFlow';
 import { TEXT } from '../../locales/en';
 import { RestoreSheet } from '../backup/RestoreSheet';
 import { Button } from '../basics/Button';
 import { ButtonRow } from '../basics/ButtonRow';
 import { Sheet } from '../frame/Sheet';
+import { ResultSheet } from '../scan/ResultSheet';
 import { ChooseCodeSheet } from './ChooseCodeSheet';
 import { Failures } from './Failures';
 import { ImportProgress } from './ImportProgress';
@@ -18,15 +18,14 @@ import { useImport } from './useImport';
 // to Review. Given `onChoose`, or a code to replace, it asks for a single one instead.
 export function ImportSheet({ source, destination, onChoose, open, onClose }) {
   const flow = useAddingFlow(destination);
-  const toast = useToast();
   const [failures, setFailures] = useState(null);
   const title = TEXT.importing.titles[source];
   const takesOneCode = Boolean(onChoose || destination?.replaceId);
 
   function take(find) {
-    const obstacle = whyUnsavable(find.code);
+    const { code } = find;
     if (onChoose) onChoose(find);
-    else if (obstacle) toast.show(TEXT.scan.unsavable[obstacle]);
+    else if (whyUnsavable(code)) open(ResultSheet, { code, reading: Promise.resolve(find) });
     else flow.save(find);
   }
 

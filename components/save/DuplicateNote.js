@@ -1,13 +1,11 @@
-import { holdSameBytes } from '../../codes/content';
 import { formatLabel } from '../../codes/formats';
 import { useScrapbook } from '../../contexts/ScrapbookContext';
 import { TEXT } from '../../locales/en';
+import { codesWithSameBytes } from '../../store/selectors';
 import { StatusLine } from '../basics/StatusLine';
 
 export function duplicateMessage(scrapbook, code) {
-  const twins = scrapbook.codes.filter(
-    (saved) => saved.id !== code.id && holdSameBytes(saved, code),
-  );
+  const twins = codesWithSameBytes(scrapbook, code).filter(({ id }) => id !== code.id);
   const twin = twins.find(({ format }) => format === code.format);
   if (twin) return TEXT.save.duplicate(twin.title);
   return twins[0] && TEXT.save.duplicateInFormat(twins[0].title, formatLabel(twins[0]));

@@ -13,6 +13,7 @@ import { Sheet } from '../frame/Sheet';
 import { useQuickCopy } from './useQuickCopy';
 
 // Shows `code` at once, and then what `reading` resolves to: a result of `judgeStill`.
+// Over a camera, `onDone` leaves it, and closing the sheet scans again.
 export function ResultSheet({
   code: firstCode,
   reading,
@@ -42,7 +43,7 @@ export function ResultSheet({
 
   function finish() {
     onClose();
-    onDone();
+    onDone?.();
   }
 
   const footer = (
@@ -59,7 +60,7 @@ export function ResultSheet({
           { title: TEXT.actions.done, kind: 'second', onPress: finish },
         ]}
       />
-      <Button kind="plain" title={TEXT.scan.again} onPress={onClose} />
+      {onDone && <Button kind="plain" title={TEXT.scan.again} onPress={onClose} />}
     </>
   );
 

@@ -1,50 +1,55 @@
-import { useLayoutEffect, useMemo, useState } from 'react';
+import { createContext, use, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { createStore, useStore } from 'zustand';
 import { useRedraw } from '../../hooks/useRedraw';
 import { CodePage } from './CodePage';
 import { ControlledPager } from './ControlledPager';
+import { useSlotRange } from './useSlotRange';
 
-// The pager gets a slot for every page, and only the current one and its neighbours are filled.
-// Slots follow a store, so that a swipe renders those three however many there are.
+// Slots get what changes through this, so that a swipe leaves the pager's children as they are.
+const SlotContext = createContext(null);
+
+// The pager gets an empty slot for each page, and the current one and its neighbours are filled.
 export function CodePager({ pages, index, onIndexChange, display, onDisplayChange }) {
-  const [store] = useState(() => createStore(() => ({ size: null, isSettled: true })));
-  // The pager cannot be trusted to stay on its page when its children change.
-  const order = useMemo(() => pages.map((page) => page.id).join(), [pages]);
+  const [size, setSize] = useState(null);
+  const [isSettled, setSettled] = useState(true);
+  const { start, end } = useSlotRange(pages.length, index, isSettled);
   const slots = useMemo(
     () =>
-      pages.map((page, position) => (
-        <Slot key={page.id} store={store} page={page} position={position} />
-      )),
-    [pages, store],
+      pages
+        .slice(start, end)
+        .map((page, offset) => <Slot key={page.id} page={page} position={start + offset} />),
+    [pages, start, end],
   );
-
-  useLayoutEffect(() => {
-    store.setState({ index, display, onDisplayChange });
-  }, [store, index, display, onDisplayChange]);
+  // The pager cannot be trusted to stay on its page when its children change.
+  const order = useMemo(() => slots.map(({ key }) => key).join(), [slots]);
+  // The first page then mounts with its drawing, as soon as the pager has a size.
+  useRedraw(pages[index].code, 'now');
 
   return (
-    <ControlledPager
-      key={order}
-      position={index}
-      onPositionChange={onIndexChange}
-      onSettledChange={(isSettled) => store.setState({ isSettled })}
-      onResize={(size) => store.setState({ size })}
-    >
-      {slots}
-    </ControlledPager>
+    <SlotContext value={{ index, isSettled, size, display, onDisplayChange }}>
+      <ControlledPager
+        key={order}
+        position={index - start}
+        onPositionChange={(position) => onIndexChange(start + position)}
+        onSettledChange={setSettled}
+        onResize={setSize}
+      >
+        {slots}
+      </ControlledPager>
+    </SlotContext>
   );
 }
 
-function Slot({ store, page, position, style }) {
-  const state = useStore(store, (all) => (Math.abs(all.index - position) <= 1 ? all : null));
-  if (!state?.size) return null;
-  return <FilledSlot {...state} page={page} isCurrent={state.index === position} style={style} />;
+function Slot({ page, position, style }) {
+  const shared = use(SlotContext);
+  if (!shared.size || Math.abs(shared.index - position) > 1) return null;
+  return <FilledSlot {...shared} page={page} isCurrent={shared.index === position} style={style} />;
 }
 
+// Kept apart from CodePage, so that becoming current does not render a drawn page again.
 function FilledSlot({ page, isCurrent, isSettled, size, display, onDisplayChange, style }) {
-  const whenNeighbour = isSettled ? 'ahead' : 'never';
-  const redraw = useRedraw(page.code, isCurrent ? 'now' : whenNeighbour);
+  const redraw = useRedraw(page.code, isSettled && !isCurrent ? 'ahead' : 'never');
+  if (!isCurrent && redraw.status === 'waiting') return null;
 
   return (
     <View aria-hidden={!isCurrent} collapsable={false} style={style}>

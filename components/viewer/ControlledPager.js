@@ -1,4 +1,4 @@
-import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDevice } from '../../contexts/DeviceContext';
 
@@ -27,6 +27,9 @@ export function ControlledPager({ position, children, ...handlers }) {
     sentToRef.current.add(position);
     pagerRef.current.setPageWithoutAnimation(position);
   }, [position]);
+
+  // One that goes in mid-swipe never reports that it has settled.
+  useEffect(() => () => handlersRef.current.onSettledChange(true), []);
 
   const onPageSelected = useCallback(({ nativeEvent: { position: selected } }) => {
     if (sentToRef.current.delete(selected) || selected === shownRef.current) return;

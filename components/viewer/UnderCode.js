@@ -9,7 +9,7 @@ import { Icon } from '../basics/Icon';
 import { BoardingStub } from '../codes/BoardingStub';
 import { NoteCard } from './NoteCard';
 
-const LARGE_LENGTH = 12;
+const LARGE_LENGTH = 15;
 
 // What is worth reading beside a code. A line that belongs to it comes first, and the owner's
 // note before anything long.

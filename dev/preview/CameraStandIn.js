@@ -3,7 +3,6 @@ import { readBarcodes } from 'zxing-wasm/reader';
 import { readSymbol } from '../../codes/readSymbol';
 import { cameraEvent } from '../samples/cameraEvent';
 import { usePreview } from './previewState';
-import { zxingReady } from './reader';
 
 const FRAME = { width: 1080, height: 1920 };
 const CODE_SIZE = 460;
@@ -40,7 +39,6 @@ function paint(context, image) {
 
 // Android reports only the first code of a frame, and misses light-on-dark ones.
 async function detect(pixels, platform) {
-  await zxingReady;
   const options = { textMode: 'Plain', tryInvert: platform === 'ios' };
   const symbols = await readBarcodes(pixels, options);
   const codes = symbols.map((symbol) =>

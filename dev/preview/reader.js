@@ -1,22 +1,24 @@
 import pdfium from '@hyzyla/pdfium/pdfium.wasm';
 import pLimit from 'p-limit';
+import { prepareZXingModule } from 'zxing-wasm/reader';
 import zxing from 'zxing-wasm/reader/zxing_reader.wasm';
 import { createReader } from '../../reader/createReader';
 
 const ENGINE_ADDRESSES = { zxing, pdfium };
 
+// For the camera stand-in, which may decode before the reader has started.
+prepareZXingModule({ overrides: { locateFile: () => zxing } });
+
 const loadEngine = async (name) => (await fetch(ENGINE_ADDRESSES[name])).arrayBuffer();
-const zxingBytes = loadEngine('zxing');
-const doJob = createReader((name) => (name === 'zxing' ? zxingBytes : loadEngine(name)));
+const asJson = (value) => JSON.parse(JSON.stringify(value ?? null));
 const inTurn = pLimit(1);
+let doJob = null;
 
 // On a phone, jobs run one at a time, and everything crosses to the web view as JSON.
-const asJson = (value) => JSON.parse(JSON.stringify(value ?? null));
-
 export const reader = {
-  hold: () => () => {},
+  hold() {
+    doJob ??= createReader(loadEngine);
+    return () => {};
+  },
   run: (job) => inTurn(doJob, asJson(job)).then(asJson),
 };
-
-// Once the reader has handed ZXing its engine, the camera stand-in can use it too.
-export const zxingReady = zxingBytes.then(() => {});

@@ -54,10 +54,12 @@ test("a double tap on a scene's bin deletes one scene", async ({ page }) => {
 
 test("a double tap on a note's Save does nothing to the scene under it", async ({ page }) => {
   await open(page, '/story/Trip/edit', SCRAPBOOK);
+  const { x } = await centreOf(button(page, 'Delete A'));
   await tap(page, /^Scene 1/);
   await page.getByRole('textbox').fill('Gate 4');
+  const overTheBins = { ...(await centreOf(button(page, 'Save'))), x };
 
-  await doubleTap(page, 'Save');
+  await tapInTurn(page, [overTheBins, overTheBins]);
 
   await expect(scenes(page)).toHaveCount(7);
 });

@@ -1,5 +1,5 @@
 const PICTURE = { uri: 'data:image/jpeg;base64,', width: 1080, height: 1920 };
-export const IN_THE_GUIDE = { left: 0.4, top: 0.45, width: 0.2, height: 0.1 };
+const IN_THE_GUIDE = { left: 0.4, top: 0.45, width: 0.2, height: 0.1 };
 export const OUTSIDE_THE_GUIDE = { ...IN_THE_GUIDE, top: 0.1 };
 
 // What the reader makes of a picture with these codes on it. A code may bring its own `box`.

@@ -126,3 +126,28 @@ test('imported codes join the story, after the picks', async () => {
 
   expect(editListOrder()).toEqual(['Train', 'Zoo 1', 'Zoo 2']);
 });
+
+describe('scanning a stack into a story', () => {
+  beforeEach(async () => {
+    await startAdding('Other');
+    await pick('Train');
+    await tap('Scan or import a new code');
+    await tap('Scan & Save');
+    await scan(qr('First'));
+    await tap('Save and Scan Next');
+  });
+
+  test('adds the picks only once', async () => {
+    await wait(1000);
+    await scan(qr('Second'));
+    await tap('Save');
+
+    expect(editListOrder()).toEqual(['Train', 'First', 'Second']);
+  });
+
+  test('leaves no picks to add again when the camera is closed', async () => {
+    await tap('Close');
+
+    expect(button('Pick codes in order')).toBeDisabled();
+  });
+});

@@ -66,6 +66,7 @@ describe('a category of 1,000 codes', () => {
 
   test('fills only the shown page and its neighbours', async () => {
     await openLarge('/code/Code-500');
+    await wait(200);
 
     const titles = screen.getAllByText(/^Code \d+$/, { includeHiddenElements: true });
 
@@ -73,8 +74,8 @@ describe('a category of 1,000 codes', () => {
   });
 });
 
-describe('every swipe moves one page', () => {
-  beforeEach(() => openLarge('/story/Long', undrawnCodes(60, 10)));
+describe.each([60, 200])('among %i scenes, every swipe moves one page', (sceneCount) => {
+  beforeEach(() => openLarge('/story/Long', undrawnCodes(sceneCount, 10)));
 
   test('after many taps on Next', async () => {
     for (let count = 0; count < 31; count += 1) await tapQuickly('Next scene');
@@ -85,9 +86,9 @@ describe('every swipe moves one page', () => {
   });
 
   test('however briskly they follow each other', async () => {
-    for (let count = 0; count < 50; count += 1) await swipeBriskly();
+    for (let count = 0; count < sceneCount - 2; count += 1) await swipeBriskly();
 
-    expect(await readShownCode()).toMatch(/^51 /);
+    expect(parseInt(await readShownCode(), 10)).toBe(sceneCount - 1);
   });
 });
 
@@ -116,6 +117,24 @@ describe('a story of 200 scenes', () => {
 
     await tap('Close');
     await tap('Long, 200 scenes');
+    await wait(1000);
+
+    expect(encoded()).toEqual([1, 2]);
+  });
+
+  test('draws a neighbour of 1,000 bytes ahead', async () => {
+    const encoded = await openLarge('/story/Long', undrawnCodes(200, 1000));
+
+    await wait(1000);
+
+    expect(encoded()).toEqual([1, 2]);
+  });
+
+  test('draws nothing ahead while a swipe is under way', async () => {
+    const encoded = await openLarge('/story/Long');
+    await wait(1000);
+
+    await swipeBriskly();
     await wait(1000);
 
     expect(encoded()).toEqual([1, 2]);

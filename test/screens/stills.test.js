@@ -5,15 +5,13 @@ import { railTicket } from '../../dev/samples/railTicket';
 import { OUTSIDE_THE_GUIDE, pageOf } from '../fakes/fakeFiles';
 import { neverAnswer, refuse, takeASecond } from '../fakes/fakeStorage';
 import { button, currentRoute, field, launch, restart, tap, text, wait } from '../support/app';
-import { cameraView, scan, scanOrLookCloser, showCamera, startCamera } from '../support/camera';
+import { cameraView, openScanner, scan, scanOrLookCloser, showCamera } from '../support/camera';
 import { qr } from '../support/importing';
 import { readShownBytes } from '../support/shownCode';
 
 const RAIL_TICKET = railTicket(412);
 const withBytes = (format, bytes, reading = bytes) => codeFromBytes(format, reading, { bytes });
 const TEXT_THEN_NUL = withBytes('aztec', 'PASS-83743865\x00\x01\xd8');
-
-const openScanner = (options) => launch({ route: '/scan', ...options });
 
 describe('the code that is shown after a restart', () => {
   test.each([
@@ -69,7 +67,6 @@ describe('a binary ticket', () => {
 describe('the still', () => {
   test('is a single, silent one', async () => {
     const phone = await openScanner();
-    await startCamera();
     expect(cameraView().animateShutter).toBe(false);
 
     await scan(qr('ticket'));
@@ -92,7 +89,6 @@ describe('the still', () => {
     beforeEach(async () => {
       phone = await openScanner();
       spoil(phone);
-      await startCamera();
       await showCamera(qr('ticket'));
     });
 
@@ -182,14 +178,12 @@ describe('Take a Closer Look', () => {
   async function lookCloserAt(page) {
     const phone = await openScanner();
     phone.camera.inView = page;
-    await startCamera();
     await wait(3000);
     await tap('Take a Closer Look');
   }
 
   test('is not offered in the first 3 s', async () => {
     await openScanner();
-    await startCamera();
 
     await wait(2900);
 
@@ -215,7 +209,6 @@ describe('Quick Scan', () => {
   async function quickScanSlowly(code) {
     const phone = await openScanner({ route: '/quick-scan' });
     phone.reader.beforeJob = takeASecond;
-    await startCamera();
     await showCamera(code);
     await wait();
     return phone;

@@ -27,8 +27,18 @@ function fakeIosFiles() {
   return disk;
 }
 
+// One row for each key, with no index beside it.
+function fakeAndroidDatabase() {
+  const rows = {};
+  AsyncStorage.getItem = async (key) => rows[key] ?? null;
+  AsyncStorage.setItem = async (key, value) => Object.assign(rows, { [key]: value });
+  return rows;
+}
+
+const fakeThisPlatform = Platform.OS === 'ios' ? fakeIosFiles : fakeAndroidDatabase;
+
 test('a document reads back as it was written', async () => {
-  fakeIosFiles();
+  fakeThisPlatform();
 
   await storage.putAll('codes', '[" a "]');
 
@@ -36,10 +46,20 @@ test('a document reads back as it was written', async () => {
 });
 
 test('a document that was never written reads as null', async () => {
-  fakeIosFiles();
+  fakeThisPlatform();
 
   expect(await storage.getAll('codes')).toBeNull();
 });
+
+if (Platform.OS === 'android') {
+  test("a document takes no more of Android's small database than it needs", async () => {
+    const rows = fakeAndroidDatabase();
+
+    await storage.putAll('codes', '[]');
+
+    expect(rows).toEqual({ codes: '[]' });
+  });
+}
 
 if (Platform.OS === 'ios') {
   test('a document that turns short does not depend on the shared index', async () => {

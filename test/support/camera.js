@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { cameraEvent } from '../../dev/samples/cameraEvent';
 import { pageOf } from '../fakes/fakeFiles';
-import { currentPhone, tap, wait } from './app';
+import { currentPhone, launch, tap, wait } from './app';
 
 export const cameraView = () =>
   screen.queryByTestId('camera', { includeHiddenElements: true })?.props;
@@ -34,4 +34,16 @@ export async function scanOrLookCloser(code) {
   await wait(3000);
   await tap('Take a Closer Look');
   await wait(500);
+}
+
+export async function openScanner(options) {
+  const phone = await launch({ route: '/scan', ...options });
+  await startCamera();
+  return phone;
+}
+
+export async function scanToSave(code, options) {
+  const phone = await launch({ route: '/scan', ...options });
+  await scan(code);
+  return phone;
 }
