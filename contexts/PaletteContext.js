@@ -9,3 +9,7 @@ export function useColors() {
   const scheme = useColorScheme();
   return use(PaletteContext) ?? (scheme === 'dark' ? DARK : LIGHT);
 }
+
+export function useInverseColors() {
+  return useColors().isDark ? LIGHT : DARK;
+}

@@ -1,9 +1,8 @@
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE } from '../../constants/sizes';
+import { RADIUS } from '../../constants/sizes';
 import { useColors } from '../../contexts/PaletteContext';
 import { TEXT } from '../../locales/en';
-import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 const SLACK = 8;
@@ -32,11 +31,11 @@ export function ScrollWithCue({ contentContainerStyle, children }) {
         {children}
       </ScrollView>
       {hasMore && (
-        <View style={[styles.cue, { backgroundColor: colors.text }]}>
-          <AppText type="caption" color="page" maxFontSizeMultiplier={1.3}>
-            {TEXT.lists.scrollForMore}
-          </AppText>
-          <Icon name="arrow-down" size={12} color="page" />
+        <View
+          aria-label={TEXT.lists.scrollForMore}
+          style={[styles.cue, { backgroundColor: colors.text }]}
+        >
+          <Icon name="arrow-down" size={16} color="page" />
         </View>
       )}
     </View>
@@ -47,13 +46,10 @@ const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
   cue: {
     position: 'absolute',
-    right: SPACE.screen,
-    bottom: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-    paddingHorizontal: 10,
-    paddingVertical: 3,
+    // In the margin, where it covers no text.
+    right: 6,
+    bottom: 2,
+    padding: 4,
     borderRadius: RADIUS.round,
     pointerEvents: 'none',
   },

@@ -3,9 +3,9 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { byteCount } from '../../codes/content';
 import { squeezeDrawing } from '../../codes/fitDrawing';
-import { DARK, PAPER } from '../../constants/colors';
+import { PAPER } from '../../constants/colors';
 import { RADIUS } from '../../constants/sizes';
-import { PaletteContext } from '../../contexts/PaletteContext';
+import { PaletteContext, useInverseColors } from '../../contexts/PaletteContext';
 import { useIsRowVisible } from '../../contexts/VisibleRowsContext';
 import { useRedraw } from '../../hooks/useRedraw';
 import { Card } from '../basics/Card';
@@ -24,8 +24,8 @@ export const CodeThumbnail = memo(function CodeThumbnail({ code, rowId = code.id
   const isFocused = useIsFocused();
   const isSparse = byteCount(code) <= MAX_BYTES;
   const { drawing } = useRedraw(code, isSparse && isVisible && isFocused ? 'ahead' : 'never');
-  // The dark theme's text colours are soft enough to frame white in either theme.
-  const borderColor = DARK[tintOf(code)];
+  // The other theme's text colour stands out from both the white inside and the card around it.
+  const borderColor = useInverseColors()[tintOf(code)];
 
   return (
     <PaletteContext value={PAPER}>

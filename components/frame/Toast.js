@@ -1,10 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DARK, LIGHT } from '../../constants/colors';
 import { RADIUS, SPACE } from '../../constants/sizes';
 import { ClosingContext } from '../../contexts/OverlayContext';
-import { PaletteContext, useColors } from '../../contexts/PaletteContext';
+import { PaletteContext, useInverseColors } from '../../contexts/PaletteContext';
 import { useToastMessage } from '../../contexts/ToastContext';
 import { AppText } from '../basics/AppText';
 import { Fade } from './Fade';
@@ -15,7 +14,7 @@ export function Toast({ style }) {
   const message = useToastMessage();
   const isFocused = useIsFocused();
   const isClosing = use(ClosingContext);
-  const inverse = useColors().isDark ? LIGHT : DARK;
+  const inverse = useInverseColors();
   if (!message || !isFocused || isClosing) return null;
 
   return (

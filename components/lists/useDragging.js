@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 // The reorderable list lets go of a row only when the finger lifts. A press can reach JavaScript
 // after that, and a drag that started then would never end. So ask `isFingerDown` first.
 export function useDragging() {
-  const fingerDown = useSharedValue(false);
+  const hasLifted = useSharedValue(false);
   const [isDragging, setDragging] = useState(false);
 
   const listProps = useMemo(
@@ -17,15 +17,15 @@ export function useDragging() {
         .failOffsetX([-20, 20])
         .onTouchesDown(() => {
           'worklet';
-          fingerDown.set(true);
+          hasLifted.set(false);
         })
         .onTouchesUp(() => {
           'worklet';
-          fingerDown.set(false);
+          hasLifted.set(true);
         })
         .onTouchesCancelled(() => {
           'worklet';
-          fingerDown.set(false);
+          hasLifted.set(true);
         }),
       onDragStart: () => {
         'worklet';
@@ -36,8 +36,8 @@ export function useDragging() {
         scheduleOnRN(setDragging, false);
       },
     }),
-    [fingerDown],
+    [hasLifted],
   );
 
-  return { isDragging, isFingerDown: () => fingerDown.get(), listProps };
+  return { isDragging, isFingerDown: () => !hasLifted.get(), listProps };
 }

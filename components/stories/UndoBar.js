@@ -1,14 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { DARK, LIGHT } from '../../constants/colors';
 import { RADIUS, SPACE } from '../../constants/sizes';
-import { PaletteContext, useColors } from '../../contexts/PaletteContext';
+import { PaletteContext, useInverseColors } from '../../contexts/PaletteContext';
 import { TEXT } from '../../locales/en';
 import { Button } from '../basics/Button';
 import { FittedText } from '../basics/FittedText';
 import { Fade } from '../frame/Fade';
 
 export function UndoBar({ title, onUndo }) {
-  const inverse = useColors().isDark ? LIGHT : DARK;
+  const inverse = useInverseColors();
   return (
     <PaletteContext value={inverse}>
       <Fade rise={8} style={[styles.bar, { backgroundColor: inverse.field }]}>

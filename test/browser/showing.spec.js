@@ -132,7 +132,7 @@ test.describe('on a small phone', () => {
       categories: { Cards: [{ title: 'Card', ...QR, note: 'Turn left. '.repeat(18) }] },
     });
 
-    await expect(page.getByText('Scroll for more')).toBeVisible();
+    await expect(page.getByLabel('Scroll for more')).toBeVisible();
   });
 
   test('Save shows the title and category without scrolling', async ({ page }) => {

@@ -1,5 +1,15 @@
 import { expect } from '@playwright/test';
-import { button, centreOf, flick, open, readScreen, tap, tapRepeatedly, test } from './preview';
+import {
+  button,
+  centreOf,
+  flick,
+  open,
+  readScreen,
+  tap,
+  tapInTurn,
+  tapRepeatedly,
+  test,
+} from './preview';
 
 const TITLES = Array.from({ length: 60 }, (_, index) => `Code ${index + 1}`);
 
@@ -90,14 +100,18 @@ test('Edit and Done leave a category where it was scrolled to', async ({ page })
   }
 });
 
-test('a tap on a drag handle leaves the list free to scroll', async ({ page }) => {
+test('a tap on a drag handle starts no drag once the finger has gone', async ({ page }) => {
   await open(page, '/story/Long/edit', atScene(1));
+  const handle = button(page, 'Reorder Code 3');
+  await handle.locator('..').evaluate((row) => {
+    window.wasLifted = false;
+    const look = () => (window.wasLifted ||= getComputedStyle(row).boxShadow !== 'none');
+    new MutationObserver(look).observe(row, { attributes: true });
+  });
 
-  await tap(page, 'Reorder Code 3');
-  await page.waitForTimeout(500);
-  await page.mouse.wheel(0, 1500);
+  await tapInTurn(page, [await centreOf(handle)]);
 
-  await expect(button(page, /^Scene 24:/)).toBeInViewport();
+  expect(await page.evaluate(() => window.wasLifted)).toBe(false);
 });
 
 test('a dragged row stays in sight however far the list scrolls', async ({ page }) => {
