@@ -164,6 +164,7 @@ test('Save and Scan Next files a stack of cards in one category', async () => {
   await pickCategory('Cards');
 
   await tap('Save and Scan Next');
+  await wait(1000);
   await scan({ format: 'qr', payload: 'second' });
   await tap('Save');
 
