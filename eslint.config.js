@@ -36,6 +36,7 @@ module.exports = defineConfig([
   {
     rules: {
       'no-unused-vars': 'error',
+      curly: ['error', 'multi-line'],
       'no-shadow': 'error',
       'prefer-const': 'error',
       'import/no-named-as-default-member': 'off',

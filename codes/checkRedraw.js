@@ -11,7 +11,8 @@ export async function checkRedraw(code, reader) {
   if (!readBack) return {};
 
   const { hint } = readBack;
-  if (code.isCameraText)
+  if (code.isCameraText) {
     return fitsDetection(readBack.code, code) ? { hint } : { check: 'differs' };
+  }
   return isSameCode(code, readBack.code) ? { check: 'matches', hint } : { check: 'differs' };
 }

@@ -12,8 +12,9 @@ export function checkTyped(code) {
   const { format, payload } = code;
 
   const character = format === 'code128' && payload.match(NOT_PRINTABLE_ASCII)?.[0];
-  if (character)
+  if (character) {
     return { cause: 'foreignCharacter', character, isVisible: hasVisibleCharacter(character) };
+  }
   if (payload !== '' && !hasVisibleCharacter(payload)) return { cause: 'blank' };
 
   const length = payloadLength(payload);

@@ -58,13 +58,13 @@ export function isSameCode(one, other) {
   return Boolean(other) && codeKey(one) === codeKey(other);
 }
 
-// Equal for two codes with the same bytes, whatever their formats and markers. Null if they are lost.
+// Equal for two codes with the same bytes, whatever their formats and markers. Null if lost.
 export function bytesKey(code) {
   const content = contentOf(code);
   return content && content.bytes + (content.addOn ?? '');
 }
 
-// A code whose content is known. It gets an `original` only where its text would not give that back.
+// A code whose content is known. It gets an `original` only if its text would not give that back.
 export function codeWithContent({ format, payload }, content) {
   const exact = { format, payload, original: { ...content, bytes: btoa(content.bytes) } };
   return isSameCode(exact, { format, payload }) ? { format, payload } : exact;

@@ -40,15 +40,17 @@ function spellDigits(format, { bytes, addOn }) {
 function spell(format, content) {
   const { bytes, isGs1 } = content;
   if (FORMATS[format].digits) return spellDigits(format, content);
-  if (format === 'code39')
+  if (format === 'code39') {
     return { text: bytes, bcid: PLAIN_CODE_39.test(bytes) ? 'code39' : 'code39ext' };
+  }
 
   // bwip-js doubles a percent sign in GS1 QR, which is right only among alphanumerics.
   if (format === 'qr' && isGs1 && bytes.includes('%') && !QR_ALPHANUMERIC.test(bytes)) return null;
 
   // The default encoder takes the characters from ° to ¹ for the digits 0 to 9.
-  if (format === 'code128' && !isAscii(bytes))
+  if (format === 'code128' && !isAscii(bytes)) {
     return { ...spellWithCommands(content), newencoder: true };
+  }
 
   if (format === 'datamatrix' && !isAscii(bytes)) {
     const codewords = dataMatrixCodewords(runsOf(content), isGs1);

@@ -42,8 +42,9 @@ function readCharsets(bytesWithMarkers) {
 }
 
 function findOddity({ sequenceSize, sequenceIndex, readerInit, symbologyIdentifier }) {
-  if (sequenceSize >= 0 || sequenceIndex >= 0)
+  if (sequenceSize >= 0 || sequenceIndex >= 0) {
     return `part ${sequenceIndex + 1} of ${sequenceSize}`;
+  }
   if (readerInit) return 'reader programming';
   return ORDINARY.test(symbologyIdentifier) ? undefined : symbologyIdentifier;
 }

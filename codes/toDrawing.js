@@ -13,8 +13,9 @@ function runsInRow(modules, start, end) {
 // bwip-js gives a bar code as widths, and any other as a grid of modules.
 function rowsOf({ sbs: barsAndSpaces, pixs: modules, pixx: columns }) {
   // A space after the last bar belongs to the quiet zone.
-  if (barsAndSpaces)
+  if (barsAndSpaces) {
     return [barsAndSpaces.length % 2 === 0 ? barsAndSpaces.slice(0, -1) : barsAndSpaces];
+  }
 
   return Array.from({ length: modules.length / columns }, (_, row) =>
     runsInRow(modules, row * columns, (row + 1) * columns),

@@ -1,8 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { MOTION_MS } from '../constants/motion';
 
-// A screen shows one sheet or dialog at a time, and hands this to `Screen`. `open(Component, props)`
-// replaces the current one. The component also gets `open`, and an `onClose` that closes only it.
+// A screen shows one sheet or dialog at a time, and hands this to `Screen`.
+// `open(Component, props)` replaces the current one. The component also gets `open`, and an
+// `onClose` that closes only it.
 export function useOverlay() {
   const [current, setCurrent] = useState(null);
   const [timesClosed, setTimesClosed] = useState(0);

@@ -36,8 +36,9 @@ function listEntries(zip, pattern) {
 // fflate unpacks no more than the size that an entry declares.
 function unpack(zip, name, { maxBytes, reason }) {
   function isWanted(entry) {
-    if (entry.name === name && Math.max(entry.size, entry.originalSize) > maxBytes)
+    if (entry.name === name && Math.max(entry.size, entry.originalSize) > maxBytes) {
       throw new FileError(reason);
+    }
     return entry.name === name;
   }
   return unzipSync(zip, { filter: isWanted })[name];
@@ -48,8 +49,9 @@ function contentOfMessage({ message, messageEncoding }) {
   const encoding = String(messageEncoding ?? 'iso-8859-1');
   const asUtf8 = toByteString(new TextEncoder().encode(message));
   if (/^utf-?8$/i.test(encoding)) return { bytes: asUtf8 };
-  if (/^(iso[-_]?8859-1|latin-?1)$/i.test(encoding) && fitsLatin1(message))
+  if (/^(iso[-_]?8859-1|latin-?1)$/i.test(encoding) && fitsLatin1(message)) {
     return { bytes: message };
+  }
   if (isAscii(message) && !/16|32|ucs/i.test(encoding)) return { bytes: message };
   return { bytes: asUtf8, oddity: 'unknown charset' };
 }

@@ -8,8 +8,9 @@ const SCROLLING_SHAPE = 2.5;
 
 // Of a scrolling screenshot, only the part around its codes is worth showing.
 function partToShow(image, finds, mayCrop) {
-  if (!mayCrop || image.height <= SCROLLING_SHAPE * image.width)
+  if (!mayCrop || image.height <= SCROLLING_SHAPE * image.width) {
     return { top: 0, height: image.height };
+  }
 
   const around = image.width * 0.75;
   const top = Math.max(0, Math.min(...finds.map(({ box }) => box.top)) - around);

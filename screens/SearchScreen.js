@@ -64,8 +64,9 @@ const Results = memo(function Results({ query, open }) {
     { key: 'stories', title: TEXT.stories.heading, data: stories, renderRow: renderStory },
     { key: 'codes', title: TEXT.codes(codes.length), data: codes, renderRow: renderCode },
   ].filter(({ data }) => data.length > 0);
-  if (sections.length === 0)
+  if (sections.length === 0) {
     return <EmptyState icon="search-outline" title={none} hint={noneHint} />;
+  }
   return <GroupedList sections={sections} />;
 });
 

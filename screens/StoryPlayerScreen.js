@@ -31,8 +31,9 @@ export function StoryPlayerScreen() {
     label: TEXT.stories.editorTitle,
     onPress: () => router.navigate(`/story/${id}/edit`),
   };
-  if (scenes.length > 0)
+  if (scenes.length > 0) {
     return <Playback key={id} story={story} scenes={scenes} editAction={editAction} />;
+  }
 
   const header = (
     <Header title={story.name} closes>

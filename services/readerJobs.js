@@ -43,8 +43,9 @@ export function createJobQueue(onStall) {
   // A job stays first in line until it is reported. So a page that the system killed and reloaded
   // gets it again, unless that job seems to be what kills it.
   function takeJob() {
-    if (entries[0]?.attempts >= ATTEMPTS)
+    if (entries[0]?.attempts >= ATTEMPTS) {
       report({ id: entries[0].id, failure: 'The reader stopped' });
+    }
     return new Promise((resolve) => {
       handToPage = resolve;
       handOver();

@@ -7,8 +7,9 @@ const foldedName = weakMemoize((record) => toOneLine(fold(record.title ?? record
 const foldedContent = weakMemoize((code) => fold(`${code.note ?? ''}\n${code.payload}`));
 const foldedSceneNotes = weakMemoize((scenes) => {
   const notes = new Map();
-  for (const { codeId, note } of scenes)
+  for (const { codeId, note } of scenes) {
     notes.set(codeId, `${notes.get(codeId) ?? ''}\n${fold(note)}`);
+  }
   return notes;
 });
 

@@ -20,8 +20,9 @@ export function CheckStatus({ code, isChecking, onScanAgain }) {
 
   // Digits are all that these formats hold, so the camera's text is enough.
   if (FORMATS[code.format].digits) return null;
-  if (isTyped || !onScanAgain)
+  if (isTyped || !onScanAgain) {
     return <StatusLine icon="help-circle-outline" text={TEXT.check.notReadBack} />;
+  }
 
   const action = { title: TEXT.scan.again, onPress: onScanAgain };
   if (!PLAIN_TEXT.test(code.payload)) {

@@ -51,8 +51,9 @@ export function useCodeActions(open, onSaved) {
       }),
 
     async togglePin({ id, pinned }) {
-      if (await save(pinCode, { id, pinned: !pinned }))
+      if (await save(pinCode, { id, pinned: !pinned })) {
         toast.show(pinned ? TEXT.code.unpinned : TEXT.code.pinned);
+      }
     },
 
     move: (codes) =>

@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { use } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { HEIGHT, RADIUS, SPACE } from '../../constants/sizes';
 import { TYPE } from '../../constants/typography';
 import { useColors } from '../../contexts/PaletteContext';
@@ -23,11 +23,6 @@ export function PickerField({ overlay, ...picker }) {
   const { value } = useController({ control, name }).field;
   const chosen = options.find(({ id }) => id === value);
 
-  function openWheel() {
-    Keyboard.dismiss();
-    overlay.open(WheelSheet, { picker });
-  }
-
   return (
     <View style={styles.field}>
       <FieldLabel label={label} />
@@ -38,7 +33,7 @@ export function PickerField({ overlay, ...picker }) {
             titleLines={1}
             label={TEXT.fields.chosen(label, chosen.name)}
             trailing={<Icon name="chevron-expand" size={18} color="quiet" />}
-            onPress={openWheel}
+            onPress={() => overlay.open(WheelSheet, { picker })}
             style={styles.row}
           />
         ) : (

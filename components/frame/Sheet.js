@@ -1,4 +1,12 @@
-import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect } from 'react';
+import {
+  ActivityIndicator,
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,6 +32,10 @@ export function Sheet({ title, isSaving, onClose, list, footer, children }) {
   const motion = useAnimatedStyle(() => ({
     transform: [{ translateY: pulled.get() + (1 - presence.get()) * height.get() }],
   }));
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   const pull = Gesture.Pan()
     .enabled(!isSaving)

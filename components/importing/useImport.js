@@ -29,8 +29,9 @@ export function useImport(source, { isCancelled, onDone }) {
     async function pickAndRead() {
       const picked = await (source === 'pictures' ? files.pickPictures() : files.pickFiles());
       try {
-        if (picked.length > IMPORT_LIMITS.files)
+        if (picked.length > IMPORT_LIMITS.files) {
           return { pages: [], failures: [{ reason: 'tooManyFiles' }] };
+        }
         const found = await readFiles(picked, { files, reader, signal, onProgress: setProgress });
         return { ...found, backupText: await findBackupText(files, picked, found) };
       } finally {

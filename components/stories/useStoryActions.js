@@ -47,8 +47,9 @@ export function useStoryActions(open) {
     },
 
     async askToDelete({ id, name }) {
-      if (await confirmDelete(TEXT.actions.confirmDelete(name), TEXT.stories.deleteMessage))
+      if (await confirmDelete(TEXT.actions.confirmDelete(name), TEXT.stories.deleteMessage)) {
         save(deleteStory, { id });
+      }
     },
   };
 }

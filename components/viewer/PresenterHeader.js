@@ -40,8 +40,9 @@ export function PresenterHeader({ caption, captionButton, actions }) {
 }
 
 function CaptionButton({ icon, title, onPress }) {
-  if (useFontScale() > LARGE_TEXT)
+  if (useFontScale() > LARGE_TEXT) {
     return <IconButton icon={icon} color="accent" label={title} onPress={onPress} />;
+  }
   return <Button kind="plain" icon={icon} title={title} onPress={onPress} />;
 }
 

@@ -32,8 +32,9 @@ function partContents(scrapbook, category, codes) {
 export function categoryBackups(scrapbook, category, codes = codesIn(scrapbook, category.id)) {
   const headline = TEXT.backup.partHeadline(category.name, codes.length);
   const text = writeBackup(partContents(scrapbook, category, codes), headline);
-  if (text.length <= MAX_BACKUP_CHARACTERS || codes.length < 2)
+  if (text.length <= MAX_BACKUP_CHARACTERS || codes.length < 2) {
     return [{ text, codeCount: codes.length }];
+  }
 
   const half = Math.ceil(codes.length / 2);
   return [codes.slice(0, half), codes.slice(half)].flatMap((some) =>

@@ -88,8 +88,9 @@ test('quick taps on Next all count', async ({ page }) => {
 test('quick taps on different rows all count', async ({ page }) => {
   await open(page, '/story/Trip/add-scenes', SCRAPBOOK);
   const spots = [];
-  for (const index of [2, 3, 4, 5])
+  for (const index of [2, 3, 4, 5]) {
     spots.push(await centreOf(page.getByRole('checkbox').nth(index)));
+  }
 
   await tapInTurn(page, spots);
 

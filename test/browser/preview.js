@@ -63,8 +63,9 @@ export async function tapInTurn(page, spots) {
       clickCount: 1,
       timestamp: (start + index * 150) / 1000,
     };
-    for (const type of ['mousePressed', 'mouseReleased'])
+    for (const type of ['mousePressed', 'mouseReleased']) {
       sent.push(input.send('Input.dispatchMouseEvent', { ...touch, type }));
+    }
     await setTimeout(150);
   }
   await Promise.all(sent);

@@ -116,8 +116,9 @@ describe('a code without a check digit', () => {
   test('is taken although another is reported in turn', async () => {
     await openScanner();
 
-    for (const payload of ['LEFT', 'RIGHT', 'LEFT'])
+    for (const payload of ['LEFT', 'RIGHT', 'LEFT']) {
       await showCamera({ format: 'code39', payload });
+    }
     await wait(1000);
 
     expect(field('Title')).toHaveDisplayValue('LEFT');
