@@ -19,6 +19,8 @@ export const isAscii = (text) => /^[\u0000-\u007f]*$/.test(text);
 export const toByteString = (bytes) =>
   Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
 
+export const utf8ByteString = (text) => toByteString(utf8Bytes(text));
+
 // Some tills refuse a code with a charset marker, so only text that needs one gets one.
 function contentOfText(code) {
   const text = readableText(code);
@@ -29,7 +31,7 @@ function contentOfText(code) {
 
   if (FORMATS[code.format].isLinear) return fitsLatin1(text) ? { bytes: text } : null;
   if (code.format === 'qr' || !fitsLatin1(text)) {
-    return { bytes: toByteString(utf8Bytes(text)), charsets: [{ at: 0, eci: UTF_8 }] };
+    return { bytes: utf8ByteString(text), charsets: [{ at: 0, eci: UTF_8 }] };
   }
   return { bytes: text, charsets: misleadsReaders(text) ? [{ at: 0, eci: LATIN_1 }] : [] };
 }

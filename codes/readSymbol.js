@@ -1,5 +1,4 @@
-import { utf8Bytes } from '../text/characters';
-import { codeWithContent, toByteString } from './content';
+import { codeWithContent, toByteString, utf8ByteString } from './content';
 import { findFormat, FORMATS } from './formats';
 import { LOST_BYTE } from './payload';
 
@@ -14,7 +13,7 @@ const GUESSED = /[\u00a0-\u00ff\uff61-\uff9f]/g;
 const PRINTABLE_START = /^[ -~]{0,30}/;
 
 function looksRandom(text, bytes) {
-  const isUtf8 = toByteString(utf8Bytes(text)) === bytes;
+  const isUtf8 = utf8ByteString(text) === bytes;
   const guessedCount = text.match(GUESSED)?.length ?? 0;
   return !isUtf8 && guessedCount >= 3 && guessedCount > text.length / 3;
 }

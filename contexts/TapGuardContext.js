@@ -33,7 +33,7 @@ export function TapGuardProvider({ children }) {
   return (
     <TapGuardContext value={guard}>
       {children}
-      {isShielded && <View testID="shield" collapsable={false} style={StyleSheet.absoluteFill} />}
+      {isShielded && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </TapGuardContext>
   );
 }

@@ -4,7 +4,7 @@ import { useDevice } from '../contexts/DeviceContext';
 import { useToast } from '../contexts/ToastContext';
 import { TEXT } from '../locales/en';
 
-// `copyQuietly` resolves to whether it worked, and `report` turns that into a toast.
+// `copyCodeQuietly` resolves to whether it worked, and `report` turns that into a toast.
 export function useCopy() {
   const { clipboard } = useDevice();
   const toast = useToast();

@@ -1,5 +1,6 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { MOTION_MS } from '../constants/motion';
+import { useTimeout } from './useTimeout';
 
 // A screen shows one sheet or dialog at a time, and hands this to `Screen`.
 // `open(Component, props)` replaces the current one. The component also gets `open`, and an
@@ -21,11 +22,7 @@ export function useOverlay() {
   }, []);
 
   const isClosing = Boolean(current?.isClosing);
-  useEffect(() => {
-    if (!isClosing) return;
-    const timer = setTimeout(() => setCurrent(null), MOTION_MS);
-    return () => clearTimeout(timer);
-  }, [isClosing]);
+  useTimeout(() => setCurrent(null), isClosing ? MOTION_MS : null);
 
   return { current, isOpen: current !== null && !isClosing, timesClosed, open };
 }

@@ -22,6 +22,13 @@ export function createCanvas(width, height) {
   return context;
 }
 
+// One that is measured, and drawn on, in a code's modules.
+export function createModuleCanvas(width, height) {
+  const context = createCanvas(width * PIXELS_PER_MODULE, height * PIXELS_PER_MODULE);
+  context.scale(PIXELS_PER_MODULE, PIXELS_PER_MODULE);
+  return context;
+}
+
 // iOS keeps a canvas's memory long after it is let go, unless it is shrunk first.
 export function release({ canvas }) {
   canvas.width = 0;
@@ -35,8 +42,7 @@ export function pixelsOf(context) {
 }
 
 export function paintDrawing({ path, rowHeight, width, height }) {
-  const context = createCanvas(width * PIXELS_PER_MODULE, height * PIXELS_PER_MODULE);
-  context.scale(PIXELS_PER_MODULE, PIXELS_PER_MODULE);
+  const context = createModuleCanvas(width, height);
   context.lineWidth = rowHeight;
   context.stroke(new Path2D(path));
   return context;

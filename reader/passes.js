@@ -1,6 +1,6 @@
 import { strFromU8, unzipSync } from 'fflate';
 import JSON5 from 'json5';
-import { isAscii, toByteString } from '../codes/content';
+import { isAscii, utf8ByteString } from '../codes/content';
 import { FileError, IMPORT_LIMITS } from '../codes/importLimits';
 import { fitsLatin1 } from '../codes/latin1';
 import { codeFromBytes } from '../codes/readSymbol';
@@ -47,7 +47,7 @@ function unpack(zip, name, { maxBytes, reason }) {
 // Wallet draws the message's bytes with no charset marker.
 function contentOfMessage({ message, messageEncoding }) {
   const encoding = String(messageEncoding ?? 'iso-8859-1');
-  const asUtf8 = toByteString(new TextEncoder().encode(message));
+  const asUtf8 = utf8ByteString(message);
   if (/^utf-?8$/i.test(encoding)) return { bytes: asUtf8 };
   if (/^(iso[-_]?8859-1|latin-?1)$/i.test(encoding) && fitsLatin1(message)) {
     return { bytes: message };

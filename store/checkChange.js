@@ -1,5 +1,5 @@
 import { utf8Bytes } from '../text/characters';
-import { LIMITS, maxStoredLength } from '../text/names';
+import { oversizeFields } from '../text/names';
 import { DocumentFullError } from './errors';
 import { byId } from './lists';
 import { COLLECTIONS, invalidFields } from './records';
@@ -8,17 +8,11 @@ import { documentText } from './writer';
 // Android writes a value of over 2 MB, and then cannot read it.
 const MAX_DOCUMENT_BYTES = 1_900_000;
 
-// Only what the change wrote is measured, so a name that was stored too long blocks nothing.
-function oversizeFields(record, earlier) {
-  return Object.keys(LIMITS).filter(
-    (field) =>
-      record[field] !== earlier?.[field] && record[field]?.length > maxStoredLength(LIMITS[field]),
-  );
-}
-
 function checkRecord(key, record, earlier) {
   if (record === earlier) return;
-  const fields = [...invalidFields(key, record), ...oversizeFields(record, earlier)];
+  // Only what the change wrote counts, so a name that was stored too long blocks nothing.
+  const oversize = oversizeFields(record).filter((field) => record[field] !== earlier?.[field]);
+  const fields = [...invalidFields(key, record), ...oversize];
   if (fields.length > 0) throw new Error(`Invalid ${fields.join(', ')} in ${key}`);
 }
 

@@ -6,6 +6,12 @@ const UNITS_PER_CHARACTER = 16;
 
 export const maxStoredLength = (limit) => limit * UNITS_PER_CHARACTER;
 
+export function oversizeFields(record) {
+  return Object.keys(LIMITS).filter(
+    (field) => record[field]?.length > maxStoredLength(LIMITS[field]),
+  );
+}
+
 export function toOneLine(text) {
   return text.replace(/[\s\u0000-\u001f\u007f-\u009f\u200b]+/g, ' ').trim();
 }

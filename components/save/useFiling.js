@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useScrapbook } from '../../contexts/ScrapbookContext';
@@ -15,7 +16,9 @@ export function useFiling(otherValues) {
   const { categoryId, storyId, picked } = useLocalSearchParams();
   const { newId } = useDevice();
   const scrapbook = useScrapbook(wholeScrapbook);
-  const offered = findCategory(scrapbook, categoryId) ?? likeliestCategory(scrapbook);
+  const [offered] = useState(
+    () => findCategory(scrapbook, categoryId) ?? likeliestCategory(scrapbook),
+  );
 
   const form = useForm({
     mode: 'onChange',

@@ -1,5 +1,5 @@
 import { isSameCode } from '../../codes/content';
-import { findByName, LIMITS, maxStoredLength } from '../../text/names';
+import { findByName, LIMITS, maxStoredLength, oversizeFields } from '../../text/names';
 import { addRecords, byId } from '../lists';
 import { COLLECTIONS } from '../records';
 import { codesIn, findCategory } from '../selectors';
@@ -7,10 +7,7 @@ import { tidy } from '../tidy';
 
 // Version 1.0 could store a longer text than may now be written.
 function withinLimits(record) {
-  const tooLong = Object.keys(LIMITS).filter(
-    (field) => record[field]?.length > maxStoredLength(LIMITS[field]),
-  );
-  const cut = tooLong.map((field) => [
+  const cut = oversizeFields(record).map((field) => [
     field,
     record[field].slice(0, maxStoredLength(LIMITS[field])),
   ]);
