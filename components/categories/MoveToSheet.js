@@ -7,7 +7,7 @@ import { ChooseOrNameSheet } from '../frame/ChooseOrNameSheet';
 import { CategoryRow } from './CategoryRow';
 
 // Picks or names a category other than `fromId`. `onMove` resolves to whether the move was saved.
-export function MoveToSheet({ fromId, onMove, open, onClose }) {
+export function MoveToSheet({ fromId, onMove, onClose }) {
   const categories = useScrapbook(allCategories);
   const toast = useToast();
 
@@ -32,7 +32,6 @@ export function MoveToSheet({ fromId, onMove, open, onClose }) {
       renderRow={(category, onPress) => <CategoryRow category={category} onPress={onPress} />}
       naming={naming}
       onChoose={moveTo}
-      open={open}
       onClose={onClose}
     />
   );

@@ -6,7 +6,8 @@ import { Dialog } from '../frame/Dialog';
 import { FormField } from './FormField';
 
 // Asks for one name, title or note. `onSave` resolves to whether it was saved; until it is, the
-// dialog stays open with what was typed. `onSaved` runs as it closes.
+// dialog stays open with what was typed. `onSaved` runs as it closes. `onCancel` is for leading
+// somewhere else than out, when it is left unsaved.
 export function TextDialog({
   title,
   field,
@@ -15,6 +16,7 @@ export function TextDialog({
   onSave,
   onSaved,
   onClose,
+  onCancel = onClose,
   placeholder,
   findError,
 }) {
@@ -32,17 +34,17 @@ export function TextDialog({
     onSaved?.(text);
   });
 
-  async function closeUnlessEdited() {
-    if (!isDirty || (await confirmDiscard())) onClose();
+  async function cancelUnlessEdited() {
+    if (!isDirty || (await confirmDiscard())) onCancel();
   }
 
   const buttons = [
-    { title: TEXT.actions.cancel, kind: 'second', onPress: onClose },
+    { title: TEXT.actions.cancel, kind: 'second', onPress: onCancel },
     { title: saveTitle, isSaving, onPress: submit },
   ];
 
   return (
-    <Dialog title={title} buttons={buttons} isSaving={isSaving} onClose={closeUnlessEdited}>
+    <Dialog title={title} buttons={buttons} isSaving={isSaving} onClose={cancelUnlessEdited}>
       <FormField
         control={control}
         field={field}

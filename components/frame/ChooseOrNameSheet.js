@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/sizes';
 import { useSaving } from '../../hooks/useSaving';
@@ -12,22 +13,31 @@ import { Sheet } from './Sheet';
 
 // Picks one of `records`, or names a new one. `onChoose` gets the record, or `{ name }`, and
 // resolves to whether what it did was saved. `naming` has the new one's `choice` and dialog props.
-export function ChooseOrNameSheet({ title, records, renderRow, naming, onChoose, open, onClose }) {
+export function ChooseOrNameSheet({ title, records, renderRow, naming, onChoose, onClose }) {
   const { isSaving, run } = useSaving();
+  const [isNaming, setNaming] = useState(false);
   const { choice, ...dialog } = naming;
 
   async function choose(record) {
     if (await run(() => onChoose(record))) onClose();
   }
 
-  function askForName() {
-    const onSave = (name) => onChoose({ name: toOneLine(name) });
-    open(TextDialog, { ...dialog, field: NAME_FIELD, saveTitle: TEXT.actions.create, onSave });
+  if (isNaming) {
+    return (
+      <TextDialog
+        {...dialog}
+        field={NAME_FIELD}
+        saveTitle={TEXT.actions.create}
+        onSave={(name) => onChoose({ name: toOneLine(name) })}
+        onCancel={() => setNaming(false)}
+        onClose={onClose}
+      />
+    );
   }
 
   const createRow = (
     <CardSlice style={styles.create}>
-      <CreateRow title={choice} onPress={askForName} />
+      <CreateRow title={choice} onPress={() => setNaming(true)} />
     </CardSlice>
   );
   const section = { data: records, renderRow: (record) => renderRow(record, () => choose(record)) };

@@ -13,7 +13,7 @@ const NAMING = {
 };
 
 // Picks or names a story. `onAdd` resolves to whether the scenes were saved.
-export function AddToStorySheet({ onAdd, open, onClose }) {
+export function AddToStorySheet({ onAdd, onClose }) {
   const { newId } = useDevice();
   const stories = useScrapbook(allStories);
   const toast = useToast();
@@ -31,7 +31,6 @@ export function AddToStorySheet({ onAdd, open, onClose }) {
       renderRow={(story, onPress) => <StoryRow story={story} onPress={onPress} />}
       naming={NAMING}
       onChoose={addTo}
-      open={open}
       onClose={onClose}
     />
   );

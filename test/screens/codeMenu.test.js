@@ -7,6 +7,7 @@ import {
   currentRoute,
   launch,
   longPress,
+  pressBack,
   restart,
   swipeLeft,
   tap,
@@ -78,6 +79,20 @@ describe('in the viewer', () => {
     await tap('Travel, 1 code');
 
     expect(await readShownCode()).toBe('text of Gym');
+  });
+
+  test.each([
+    ['Cancel', () => tap('Cancel')],
+    ['the back button', pressBack],
+  ])("%s leads from a new category's name back to the list", async (_, cancel) => {
+    await openAt('/code/Gym');
+    await tap('More');
+    await tap('Move to…');
+    await tap('New category…');
+
+    await cancel();
+
+    expect(button('Travel, 1 code')).toBeOnTheScreen();
   });
 
   test('the code that was swiped to is the one replaced from a picture', async () => {
