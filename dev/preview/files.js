@@ -4,10 +4,17 @@ function pick(accept) {
     const input = Object.assign(document.createElement('input'), {
       type: 'file',
       multiple: true,
+      hidden: true,
       accept,
     });
-    input.addEventListener('change', () => resolve(Array.from(input.files, describe)));
-    input.addEventListener('cancel', () => resolve([]));
+    function finish() {
+      resolve(Array.from(input.files, describe));
+      input.remove();
+    }
+    input.addEventListener('change', finish);
+    input.addEventListener('cancel', finish);
+    // Outside the document, the input can be garbage-collected before it is answered.
+    document.body.append(input);
     input.click();
   });
 }
